@@ -1,0 +1,30 @@
+import { useEffect, useState } from "react";
+import { getCurrentPath } from "../media/createMediaStorage";
+import useAccountContext from "./useAccountContext";
+import useServices from "./useServices";
+
+/**
+ * Returns `{ uri, isMissing }` for showing the rendition `size` of `photo`. `uri` is null while
+ * the rendition is being built, and `isMissing` is true if it cannot be built on this phone.
+ */
+export default function useRenditionUri(photo, size) {
+  const { fileSystem } = useServices();
+  const { mediaStorage } = useAccountContext();
+  const [outcome, setOutcome] = useState(null);
+  const path = photo.kind === "photo" ? getCurrentPath(photo) : null;
+  const uri = path && mediaStorage.findRendition(photo, size);
+
+  useEffect(() => {
+    if (!path || uri) return;
+    mediaStorage.ensureRendition(photo, size).then(
+      () => setOutcome({ path, hasFailed: false }),
+      () => setOutcome({ path, hasFailed: true }),
+    );
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- path identifies the photo's version
+  }, [mediaStorage, path, size, uri]);
+
+  return {
+    uri: uri ? fileSystem.getDisplayUri(uri) : null,
+    isMissing: !uri && (!path || (outcome?.path === path && outcome.hasFailed)),
+  };
+}

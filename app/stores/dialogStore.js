@@ -1,0 +1,32 @@
+import { create } from "zustand";
+
+export const useDialogStore = create(() => ({ dialog: null }));
+
+/**
+ * Shows the app's dialog and resolves to true if the user confirms. With `cancelLabel: null` the
+ * dialog has one button.
+ *
+ * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string | null,
+ *   isDestructive?: boolean }} options
+ */
+export function showConfirmDialog(options) {
+  useDialogStore.getState().dialog?.close(false);
+  return new Promise((resolve) => {
+    function close(isConfirmed) {
+      useDialogStore.setState({ dialog: null });
+      resolve(isConfirmed);
+    }
+    useDialogStore.setState({ dialog: { ...options, close } });
+  });
+}
+
+/** Resolves to true if the user agrees to lose unsaved input. */
+export function confirmDiscard(t) {
+  return showConfirmDialog({
+    title: t("common.discardTitle"),
+    message: t("common.discardMessage"),
+    confirmLabel: t("common.discard"),
+    cancelLabel: t("common.keepEditing"),
+    isDestructive: true,
+  });
+}

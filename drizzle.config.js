@@ -1,0 +1,7 @@
+module.exports = {
+  dialect: "sqlite",
+  driver: "expo",
+  casing: "snake_case",
+  schema: "./app/database/schema/*.js",
+  out: "./app/database/migrations",
+};
