@@ -1,0 +1,61 @@
+const commonOptions = {
+  roots: ["<rootDir>/app", "<rootDir>/dev"],
+  modulePathIgnorePatterns: ["<rootDir>/dev/dist/", "<rootDir>/dev/package.json"],
+};
+
+const ASSET_TRANSFORMER = "<rootDir>/dev/testing/assetPathTransformer.js";
+
+/** Modules without React Native: module syntax is the only thing to transform. */
+const nodeProject = {
+  ...commonOptions,
+  displayName: "node",
+  testMatch: ["**/*.test.js"],
+  testPathIgnorePatterns: ["<rootDir>/app/device/"],
+  testEnvironment: "<rootDir>/dev/testing/CanvasKitEnvironment.js",
+  setupFiles: ["<rootDir>/dev/testing/setUpSkia.js"],
+  transform: {
+    "\\.(ttf|jpg)$": ASSET_TRANSFORMER,
+    "\\.js$": [
+      "babel-jest",
+      {
+        configFile: false,
+        plugins: [
+          ["inline-import", { extensions: [".sql"] }],
+          "@babel/plugin-transform-export-namespace-from",
+          "@babel/plugin-transform-dynamic-import",
+          "@babel/plugin-transform-modules-commonjs",
+        ],
+      },
+    ],
+  },
+};
+
+/** Screens, components, hooks and device adapters, under jest-expo's preset for `platform`. */
+function createNativeProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/*.test.jsx", "<rootDir>/app/device/*.test.js"],
+    testEnvironment: "<rootDir>/dev/testing/CanvasKitEnvironment.js",
+    testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "@shopify/react-native-skia/jestSetup",
+      "<rootDir>/dev/testing/setUpNativeModules.js",
+    ],
+    transform: { "\\.ttf$": ASSET_TRANSFORMER },
+    transformIgnorePatterns: [
+      "/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@shopify|standard-navigation))",
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],
+  // The first render of a test file also transforms the React Native modules that it loads.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// drizzle's migrations are .sql files.
+config.resolver.sourceExts.push("sql");
+
+module.exports = config;
