@@ -165,6 +165,7 @@ CREATE INDEX `photos_by_name` ON `photos` (`report_id`,`name_key`);--> statement
 CREATE INDEX `photos_by_item` ON `photos` (`item_id`,`deleted_at`,`position`);--> statement-breakpoint
 CREATE INDEX `photos_by_sequence` ON `photos` (`item_id`,`description_key`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `photos_by_defect` ON `photos` (`defect_id`);--> statement-breakpoint
+CREATE INDEX `photos_pending_transfer` ON `photos` (`report_id`) WHERE ((cloud_id is null) <> (original_path is null) or (edited_cloud_id is null) <> (edited_path is null));--> statement-breakpoint
 CREATE TABLE `reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
@@ -194,6 +195,13 @@ CREATE TABLE `reports` (
 );
 --> statement-breakpoint
 CREATE INDEX `reports_by_date` ON `reports` (`deleted_at`,`date`,`created_at`);--> statement-breakpoint
+CREATE TABLE `backup_states` (
+	`id` text PRIMARY KEY NOT NULL,
+	`is_automatic` integer NOT NULL,
+	`is_requested` integer NOT NULL,
+	`last_completed_at` integer
+);
+--> statement-breakpoint
 CREATE TABLE `change_events` (
 	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -208,10 +216,21 @@ CREATE TABLE `change_events` (
 --> statement-breakpoint
 CREATE INDEX `change_events_by_scope` ON `change_events` (`scope_id`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `change_events_by_entity` ON `change_events` (`entity_id`);--> statement-breakpoint
+CREATE TABLE `sync_failures` (
+	`entity_id` text NOT NULL,
+	`stage` text NOT NULL,
+	`entity` text NOT NULL,
+	`scope_id` text NOT NULL,
+	`code` text NOT NULL,
+	`retry_state` text NOT NULL,
+	PRIMARY KEY(`entity_id`, `stage`)
+);
+--> statement-breakpoint
 CREATE TABLE `sync_scopes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
 	`role` text NOT NULL,
+	`epoch` text,
 	`cursor` integer DEFAULT 0 NOT NULL,
 	`group` text,
 	`last_synced_at` integer

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // a7cf58bc5af97975e5ada6efe4775baf
+  // ad8d3be19157dcbc5608b580594b0e2e

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { createFileColumns, createSyncedColumns } from "./syncedColumns";
 
@@ -50,6 +51,11 @@ export const items = sqliteTable(
   (table) => [index("items_by_report").on(table.reportId, table.position)],
 );
 
+/** Selects the photos whose original or edited copy is on only one of phone and server. */
+export const PENDING_TRANSFER_CONDITION = sql.raw(
+  "((cloud_id is null) <> (original_path is null) or (edited_cloud_id is null) <> (edited_path is null))",
+);
+
 export const photos = sqliteTable(
   "photos",
   {
@@ -91,6 +97,7 @@ export const photos = sqliteTable(
     index("photos_by_item").on(table.itemId, table.deletedAt, table.position),
     index("photos_by_sequence").on(table.itemId, table.descriptionKey, table.sequenceNumber),
     index("photos_by_defect").on(table.defectId),
+    index("photos_pending_transfer").on(table.reportId).where(PENDING_TRANSFER_CONDITION),
   ],
 );
 
