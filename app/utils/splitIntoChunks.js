@@ -1,0 +1,6 @@
+/** Returns consecutive slices of `values`, each with at most `chunkSize` elements. */
+export function splitIntoChunks(values, chunkSize) {
+  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
+    values.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
