@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** Calls `onBack` instead of leaving the screen when Android's back button is pressed. */
 export default function useBackHandler(isEnabled, onBack) {
@@ -9,7 +9,7 @@ export default function useBackHandler(isEnabled, onBack) {
   });
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled || Platform.OS !== "android") return undefined;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack());
     return () => subscription.remove();
   }, [isEnabled]);

@@ -1,0 +1,12 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../theme";
+
+export default StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
+});

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getTextError } from "../domain/textLimits";
+import { confirmDiscard } from "../stores/dialogStore";
+import Button from "./Button";
+import Sheet from "./Sheet";
+import TextField from "./TextField";
+
+export default function PromptForm({
+  title,
+  subtitle,
+  initialValue = "",
+  submitLabel,
+  maxLength,
+  validate,
+  onSubmit,
+  onClose,
+  ...fieldProps
+}) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialValue);
+  const [error, setError] = useState(null);
+
+  function handleChangeText(newText) {
+    setText(newText);
+    setError(null);
+  }
+
+  async function submitText() {
+    const textError =
+      getTextError(t, text, { isRequired: true, maxLength }) ?? validate?.(text.trim());
+    setError(textError);
+    if (!textError && (await onSubmit(text.trim())) !== false) onClose();
+  }
+
+  async function requestClose() {
+    const isUnchanged = text === initialValue || !text.trim();
+    if (isUnchanged || (await confirmDiscard(t))) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      subtitle={subtitle}
+      onClose={requestClose}
+      footer={<Button label={submitLabel ?? t("common.save")} onPress={submitText} />}
+    >
+      <TextField
+        value={text}
+        onChangeText={handleChangeText}
+        onSubmitEditing={fieldProps.multiline ? undefined : submitText}
+        error={error}
+        autoFocus
+        {...fieldProps}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { tones } from "../theme";
+import AppText from "./AppText";
+import Button from "./Button";
+import Icon from "./Icon";
+import styles from "./ToastHost.styles";
+
+/** Height of the tallest bottom bar, which a toast must not cover. */
+const BOTTOM_BAR_HEIGHT = 84;
+
+const ICONS = { success: "checkmark-circle", danger: "alert-circle" };
+
+function renderNotice({ isVisible, text1, props: { tone, actionLabel, onAction }, hide }) {
+  if (!isVisible) return null;
+
+  function runAction() {
+    hide();
+    onAction();
+  }
+
+  return (
+    <View style={styles.toast}>
+      {ICONS[tone] ? <Icon name={ICONS[tone]} size={18} color={tones[tone].color} /> : null}
+      <AppText
+        accessibilityRole="alert"
+        accessibilityLiveRegion="polite"
+        numberOfLines={4}
+        style={styles.message}
+      >
+        {text1}
+      </AppText>
+      {onAction ? <Button variant="link" label={actionLabel} onPress={runAction} /> : null}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { notice: renderNotice };
+
+/** Shows the notice that `showToast` requested. */
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_BAR_HEIGHT}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { DISABLED_OPACITY, PRESSED_OPACITY } from "../theme";
+
+export default StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});
