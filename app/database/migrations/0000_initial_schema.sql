@@ -223,6 +223,7 @@ CREATE TABLE `sync_failures` (
 	`scope_id` text NOT NULL,
 	`code` text NOT NULL,
 	`retry_state` text NOT NULL,
+	`failed_at` integer NOT NULL,
 	PRIMARY KEY(`entity_id`, `stage`)
 );
 --> statement-breakpoint

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // ad8d3be19157dcbc5608b580594b0e2e
+  // a971e29a2d3b4afa8ba50b9b6680177f

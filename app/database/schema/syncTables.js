@@ -46,6 +46,7 @@ export const syncFailures = sqliteTable(
     code: text().notNull(),
     /** "waiting" becomes "due" on the retry schedule, and "refused" only when the user retries. */
     retryState: text({ enum: ["waiting", "due", "refused"] }).notNull(),
+    failedAt: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.entityId, table.stage] })],
 );
