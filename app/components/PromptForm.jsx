@@ -20,6 +20,7 @@ export default function PromptForm({
   const { t } = useTranslation();
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
 
   function handleChangeText(newText) {
     setText(newText);
@@ -30,7 +31,11 @@ export default function PromptForm({
     const textError =
       getTextError(t, text, { isRequired: true, maxLength }) ?? validate?.(text.trim());
     setError(textError);
-    if (!textError && (await onSubmit(text.trim())) !== false) onClose();
+    if (textError || isSubmitting) return;
+    setIsSubmitting(true);
+    const outcome = await onSubmit(text.trim());
+    setIsSubmitting(false);
+    if (outcome !== false) onClose();
   }
 
   async function requestClose() {
@@ -44,7 +49,13 @@ export default function PromptForm({
       title={title}
       subtitle={subtitle}
       onClose={requestClose}
-      footer={<Button label={submitLabel ?? t("common.save")} onPress={submitText} />}
+      footer={
+        <Button
+          label={submitLabel ?? t("common.save")}
+          isLoading={isSubmitting}
+          onPress={submitText}
+        />
+      }
     >
       <TextField
         value={text}

@@ -13,7 +13,6 @@ import GalleryScreen from "../screens/gallery/GalleryScreen";
 import GroupScreen from "../screens/group/GroupScreen";
 import ItemScreen from "../screens/item/ItemScreen";
 import JoinGroupScreen from "../screens/joinGroup/JoinGroupScreen";
-import NewReportScreen from "../screens/newReport/NewReportScreen";
 import NoteScreen from "../screens/note/NoteScreen";
 import RecentlyDeletedScreen from "../screens/recentlyDeleted/RecentlyDeletedScreen";
 import ReportScreen from "../screens/report/ReportScreen";
@@ -35,7 +34,6 @@ export default function SignedInNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="NewReport" component={NewReportScreen} />
       <Stack.Screen name="ReportForm" component={ReportFormScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Item" component={ItemScreen} />
