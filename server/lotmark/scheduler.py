@@ -3,15 +3,28 @@
 from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
 
+import click
 from apscheduler.schedulers.blocking import BlockingScheduler
 from flask import Flask
+from flask.cli import ScriptInfo, pass_script_info
 
+from lotmark.accounts.codes import delete_expired_codes, retry_undelivered_codes
 from lotmark.accounts.sessions import delete_expired_sessions
+from lotmark.billing.service import refresh_subscriptions
+from lotmark.media.storage import delete_orphaned_files
 from lotmark.rate_limits import delete_expired_rate_limits
+from lotmark.shares.service import delete_expired_share_links
+from lotmark.sync.purge import purge_expired_rows
 
 JOB_INTERVALS: dict[Callable[[], object], timedelta] = {
+    retry_undelivered_codes: timedelta(seconds=30),
+    refresh_subscriptions: timedelta(hours=1),
+    delete_expired_codes: timedelta(hours=1),
     delete_expired_rate_limits: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
+    delete_expired_share_links: timedelta(hours=1),
+    purge_expired_rows: timedelta(hours=1),
+    delete_orphaned_files: timedelta(days=1),
 }
 
 
@@ -33,3 +46,10 @@ def create_scheduler(app: Flask) -> BlockingScheduler:
             next_run_time=datetime.now(UTC),
         )
     return scheduler
+
+
+@click.command("run-scheduler")
+@pass_script_info
+def run_scheduler_command(script_info: ScriptInfo) -> None:
+    """Run the periodic jobs until interrupted."""
+    create_scheduler(script_info.load_app()).start()

@@ -24,7 +24,7 @@ def authenticate_token(token: str) -> Session:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException) as error:
         raise ApiError(401, "unauthorized", "The bearer token is invalid") from error
-    return load_active_session(claims["sid"])
+    return load_active_session(claims["sid"], claims["sub"])
 
 
 def require_session(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:

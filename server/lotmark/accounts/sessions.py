@@ -38,9 +38,11 @@ def end_session(session: Session) -> None:
     sessions_revoked.send(session.user_id, session_ids=[session.id])
 
 
-def load_active_session(session_id: str) -> Session:
+def load_active_session(session_id: str, user_id: str) -> Session:
     """Return the session and slide its expiry forward, or raise 401 with the reason why it ended."""
     session = db.session.get(Session, session_id)
+    if session is None and db.session.get(User, user_id) is None:
+        raise ApiError(401, "account_deleted", "The account was deleted")
     if session is None or session.expires_at <= get_current_time_ms():
         raise ApiError(401, "session_expired", "The session has expired or was signed out")
     if session.revocation_reason is not None:
