@@ -12,6 +12,7 @@ export default function TextField({
   hint,
   right,
   style,
+  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -38,7 +39,7 @@ export default function TextField({
           accessibilityLabel={label}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
           {...inputProps}
         />
         {right}

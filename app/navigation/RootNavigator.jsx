@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import AccountProvider from "../components/AccountProvider";
 import DialogHost from "../components/DialogHost";
 import OverlayHost from "../components/OverlayHost";
+import SessionController from "../components/SessionController";
 import SyncController from "../components/SyncController";
 import UpgradeSheet from "../components/UpgradeSheet";
 import { useSessionStore } from "../stores/sessionStore";
@@ -21,6 +22,7 @@ export default function RootNavigator() {
       {accountId ? (
         <AccountProvider accountId={accountId}>
           <OverlayHost>
+            <SessionController />
             <SyncController />
             <SignedInNavigator />
             <UpgradeSheet />

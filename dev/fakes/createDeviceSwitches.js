@@ -13,9 +13,11 @@ const DEFAULT_SWITCHES = {
   failingWritePattern: null,
   // The name of the sample photo in the viewfinder. With null, each shot moves to the next one.
   samplePhoto: null,
+  shotCount: 0,
   // `{ type, data }`, reported repeatedly to the camera's `onBarcodeScanned`.
   liveBarcode: null,
   isCameraHanging: false,
+  hasCameraMountError: false,
   // Null means that no position arrives.
   position: { latitude: 10.9804, longitude: 106.6519 },
   // Sample photo names, or `{ name, exif }`. Empty means that the user cancels.
@@ -24,6 +26,8 @@ const DEFAULT_SWITCHES = {
   pickedDocument: null,
   // Text that the recognizer returns for every photo, one line per row. Null reads the sample.
   recognizedText: null,
+  // What the store answers: "purchased", "cancelled", "pending", "failed" or "unavailable".
+  purchaseOutcome: "purchased",
 };
 
 /**
