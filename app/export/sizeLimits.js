@@ -1,0 +1,21 @@
+export const MAX_EMAIL_BYTES = 20e6;
+
+/** jszip writes no zip64 records and corrupts an archive over 4 GB without an error. */
+export const MAX_ARCHIVE_BYTES = 3.5e9;
+
+/** Sizes that "Fit in an e-mail" tries in order. `typicalBytes` is for a detailed 4:3 photo. */
+export const EMAIL_STEPS = [
+  { maxDimension: 1024, quality: 0.65, typicalBytes: 100e3 },
+  { maxDimension: 800, quality: 0.6, typicalBytes: 60e3 },
+  { maxDimension: 640, quality: 0.55, typicalBytes: 38e3 },
+  { maxDimension: 480, quality: 0.5, typicalBytes: 22e3 },
+];
+
+/** Returns an upper estimate of a document's bytes besides its photos: text, fonts and the logo. */
+export function estimateOverheadBytes(photoCount) {
+  return 300e3 + photoCount * 1e3;
+}
+
+export function sumBy(values, getNumber) {
+  return values.reduce((sum, value) => sum + getNumber(value), 0);
+}
