@@ -23,6 +23,8 @@ export const colors = {
   minorSurface: "#102036",
   handle: "#48484C",
   white: "#FFFFFF",
+  accentGlow: "rgba(255, 176, 32, 0.5)",
+  cameraOverlay: "rgba(12, 12, 13, 0.84)",
   scrim: "rgba(0, 0, 0, 0.66)",
   transparent: "transparent",
 };

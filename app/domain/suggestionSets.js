@@ -43,3 +43,9 @@ export function findSuggestion(description) {
 export function translateDescription(description, language) {
   return findSuggestion(description)?.[language] ?? description;
 }
+
+/** Returns a built-in `description` in `language` if that reads differently, and null otherwise. */
+export function getTranslationHint(description, language) {
+  const translation = translateDescription(description, language);
+  return createComparisonKey(translation) === createComparisonKey(description) ? null : translation;
+}

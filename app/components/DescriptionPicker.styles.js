@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../theme";
+
+export default StyleSheet.create({
+  // A fixed height keeps the search field still while the results change.
+  list: { height: 420, flexShrink: 1 },
+  sectionTitle: { paddingHorizontal: 14, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  empty: { padding: spacing.xxl },
+});

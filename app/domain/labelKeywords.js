@@ -1,0 +1,129 @@
+import { createSearchText } from "../utils/text";
+
+/** The field of a keyword whose value is not extracted. It still ends the preceding value. */
+export const OTHER_FIELD = "other";
+
+/** The field of a phrase that contains a keyword but is ordinary text, such as "one size". */
+const PLAIN_TEXT = "plainText";
+
+/** Returns every "first second" phrase of two comma-separated lists. */
+function combinePhrases(firstPhrases, secondPhrases) {
+  return splitPhrases(firstPhrases).flatMap((first) =>
+    splitPhrases(secondPhrases).map((second) => `${first} ${second}`),
+  );
+}
+
+function splitPhrases(phrases) {
+  return phrases.split(/,\s*/);
+}
+
+const CARTON_WORDS = "carton, ctn, box, case, package, pkg, thung, kien";
+
+/** Phrases in lower case without diacritics. Where two match, the longer one wins. */
+const PHRASES_BY_FIELD = {
+  po: [
+    ...splitPhrases("po, purchase order, order, order ref, po ref, don hang, don dat hang"),
+    ...combinePhrases("customer, cust, buyer, client", "po, order"),
+    ...combinePhrases("so, ma", "po, dh, don, don hang, don dat hang"),
+  ],
+  cartonNumber: splitPhrases(`${CARTON_WORDS}, c no, c/n, crtn, so thung, so kien, stt thung`),
+  color: [
+    ...splitPhrases("color, colour, colors, colours, colorway, colourway, col, clr"),
+    ...splitPhrases("mau, mau sac, ma mau"),
+    ...combinePhrases("color, colour", "name, code"),
+  ],
+  size: splitPhrases("size, sizes, sz, co, co so, kich co, kich thuoc"),
+  [OTHER_FIELD]: [
+    ...splitPhrases(`style, item, article, art, model, sku, ref, upc, ean, sscc, barcode, lot,
+      batch, description, desc, product, material, fabric, brand, season, dept, department, vendor,
+      supplier, buyer, customer, ship to, destination, port of, origin, country of origin, made in,
+      date, ship date, invoice, contract, qty, quantity, total, nw, gw, weight, net weight, net wt,
+      gross weight, gross wt, meas, measurement, dimension, dimensions, fragile, keep dry,
+      handle with care, this side up, po box, mau so, ma hang, ten hang, so luong, khoi luong,
+      trong luong, xuat xu, san xuat tai, khach hang, ngay, ngay don hang, nsx, hsd, hang de vo`),
+    ...combinePhrases("po, order", "date, line, qty, quantity, type"),
+    ...combinePhrases("sales, work, production", "order"),
+    ...combinePhrases(CARTON_WORDS, "size, dimension, dimensions, meas, qty, weight, count, pack"),
+    ...combinePhrases("pallet, polybag, bag, pack, packing, lot, sample, inner", "size"),
+    ...combinePhrases("total, qty, pcs, qty per, pcs per, units per, no of", CARTON_WORDS),
+    ...combinePhrases("tong, tong so, so luong, kich thuoc, kich co, trong luong", "thung, kien"),
+  ],
+  [PLAIN_TEXT]: [
+    ...combinePhrases("one, free, plus, king, queen, full, twin, solid, assorted, mixed", "size"),
+    ...combinePhrases("multi, solid, assorted, mixed", "color, colour, colors, colours"),
+    ...combinePhrases("color, colour, colors, colours, size, sizes", "may, box, fast, chart"),
+    ...combinePhrases("per, sets, prs, pairs, cai, chiec", CARTON_WORDS),
+  ],
+};
+
+/** Characters that OCR confuses with a keyword's letters. */
+const LOOKALIKES = { o: "o0q", i: "il1!", l: "li1", s: "s5", z: "z2", b: "b8" };
+const LETTER_GAP = "[.,'’/]?";
+const WORD_GAP = "[ .,'’/]{0,3}";
+const NUMBER_SUFFIX = `(?:${WORD_GAP}(?:number|num|nbr|nr|n[o0°º]s?|s[o06]|id)(?![a-z]))?`;
+
+function createPhrasePattern(phrase) {
+  const words = phrase.split(" ").map((word) =>
+    [...word]
+      .map((letter) => `[${LOOKALIKES[letter] ?? letter}]`)
+      // Abbreviations are also printed spaced out: "P . O .".
+      .join(word.length === 2 ? WORD_GAP : LETTER_GAP),
+  );
+  // A keyword ends at a word's end, and a lookalike digit does not split a number: "P04512".
+  return `${words.join(WORD_GAP)}${NUMBER_SUFFIX}(?![a-z])(?!(?<=\\d)\\d)`;
+}
+
+const KEYWORD_RULES = [
+  ...Object.entries(PHRASES_BY_FIELD).flatMap(([field, phrases]) =>
+    phrases.map((phrase) => ({ field, pattern: new RegExp(createPhrasePattern(phrase), "y") })),
+  ),
+  // Any other word before a colon names a field too.
+  { field: OTHER_FIELD, pattern: /[a-z]{3,}(?=\.? ?:)/y },
+];
+
+/** Words that equal a keyword once diacritics are removed: "mẫu" (sample), "có" and "Co., Ltd". */
+const HOMOGRAPHS = /^(mẫu|có|cô|c\W*[o0q]\W*$)/i;
+
+/** Returns `line` in lower case without diacritics, with every character at its original index. */
+function foldLine(line) {
+  return line
+    .split("")
+    .map((character) => createSearchText(character)[0] ?? character)
+    .join("");
+}
+
+function matchLongestKeyword(foldedLine, start) {
+  let longest = null;
+  for (const { field, pattern } of KEYWORD_RULES) {
+    pattern.lastIndex = start;
+    if (pattern.test(foldedLine) && pattern.lastIndex > (longest?.end ?? start)) {
+      longest = { field, start, end: pattern.lastIndex };
+    }
+  }
+  return longest;
+}
+
+function isHomograph(line, keyword) {
+  const isUnaccentedSize = /^\s*co\s*(:\s*(\d+|x*[sml])\s*)?$/i.test(line);
+  return !isUnaccentedSize && HOMOGRAPHS.test(line.slice(keyword.start, keyword.end));
+}
+
+/**
+ * Finds the field keywords in one NFC line of a label, tolerating OCR slips.
+ *
+ * @returns {{ field: string, start: number, end: number }[]} In reading order.
+ */
+export function findKeywords(line) {
+  const foldedLine = foldLine(line);
+  const keywords = [];
+  let scannedIndex = 0;
+  // A word after a hyphen belongs to a code such as "HK-PO-22".
+  for (const { index } of foldedLine.matchAll(/(?<![a-z0-9]-?)[a-z0-9]/g)) {
+    const keyword = index < scannedIndex ? null : matchLongestKeyword(foldedLine, index);
+    if (!keyword || !/[a-z]/.test(foldedLine.slice(index, keyword.end))) continue;
+    scannedIndex = keyword.end;
+    if (keyword.field === PLAIN_TEXT) continue;
+    keywords.push(isHomograph(line, keyword) ? { ...keyword, field: OTHER_FIELD } : keyword);
+  }
+  return keywords;
+}

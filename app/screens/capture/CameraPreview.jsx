@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { CARTON_BARCODE_TYPES } from "../../domain/barcodes";
+import useServices from "../../hooks/useServices";
+
+const BARCODE_SETTINGS = { barcodeTypes: CARTON_BARCODE_TYPES };
+
+/** At this rate the size limit holds about three minutes of 720p. */
+const VIDEO_BITS_PER_SECOND = 4_000_000;
+
+/** The CameraView of a camera `session`. Mount it keyed by the session's `mountKey`. */
+export default function CameraPreview({ session, flashMode, zoom, onBarcodeScanned }) {
+  const { CameraView } = useServices().camera;
+  const { mode, isMuted } = useStore(session.store);
+  const { setView, handleReady, handleMountError, handleUnmount } = session;
+  const isTorchOn = flashMode === "torch";
+
+  useEffect(() => handleUnmount, [handleUnmount]);
+
+  return (
+    <CameraView
+      ref={setView}
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      mode={mode}
+      mute={isMuted}
+      flash={isTorchOn ? "off" : flashMode}
+      enableTorch={isTorchOn}
+      zoom={zoom}
+      videoQuality="720p"
+      videoBitrate={VIDEO_BITS_PER_SECOND}
+      responsiveOrientationWhenOrientationLocked
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={mode === "picture" ? onBarcodeScanned : undefined}
+      onCameraReady={handleReady}
+      onMountError={handleMountError}
+    />
+  );
+}

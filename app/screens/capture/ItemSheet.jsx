@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import Icon from "../../components/Icon";
+import ListRow from "../../components/ListRow";
+import PromptSheet from "../../components/PromptSheet";
+import Sheet from "../../components/Sheet";
+import { createItem } from "../../database/items";
+import { listItemsWithProgress } from "../../database/itemShots";
+import { items as itemsTable, photos } from "../../database/schema/reportTables";
+import { TEXT_LIMITS } from "../../domain/textLimits";
+import useLiveQuery from "../../hooks/useLiveQuery";
+import useWrite from "../../hooks/useWrite";
+import { colors } from "../../theme";
+import { joinDetails } from "../../utils/text";
+
+/** Chooses the active item or adds one. A report without items goes straight to adding. */
+export default function ItemSheet({ reportId, activeItemId, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const runWrite = useWrite();
+  const items = useLiveQuery(listItemsWithProgress, [reportId], [itemsTable, photos]);
+  const [isAdding, setIsAdding] = useState(items.length === 0);
+
+  function addItem(name) {
+    const item = runWrite(createItem, reportId, { name });
+    if (item) onSelect(item.id);
+    return Boolean(item);
+  }
+
+  function selectItem(itemId) {
+    onSelect(itemId);
+    onClose();
+  }
+
+  if (isAdding) {
+    return (
+      <PromptSheet
+        visible
+        title={t("capture.items.add")}
+        label={t("capture.items.name")}
+        placeholder={t("capture.items.namePlaceholder")}
+        submitLabel={t("common.add")}
+        maxLength={TEXT_LIMITS.itemName}
+        onSubmit={addItem}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t("capture.items.title")}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t("capture.items.add")}
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <Card>
+        {items.map(({ id, name, photoCount, progress }) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={joinDetails(
+              t("common.photoCount", { count: photoCount }),
+              progress.requiredCount > 0 && t("capture.items.progress", progress),
+            )}
+            hasChevron={false}
+            aria-selected={id === activeItemId}
+            right={id === activeItemId ? <Icon name="checkmark" color={colors.accent} /> : null}
+            onPress={() => selectItem(id)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

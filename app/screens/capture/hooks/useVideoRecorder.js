@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import useAccountPreference from "../../../hooks/useAccountPreference";
+import useServices from "../../../hooks/useServices";
+import { RESERVED_FREE_BYTES } from "../../../media/saveCapture";
+
+export const MAX_VIDEO_BYTES = 100e6;
+
+/** The recorder stops a little short of its size limit. */
+const LIMIT_REACHED_RATIO = 0.9;
+
+/** Records videos through the camera `session`, and stops when the screen is no longer visible. */
+export default function useVideoRecorder({ session, isVisible, showNotice }) {
+  const { t } = useTranslation();
+  const { camera, fileSystem } = useServices();
+  const [isSoundOn, setIsSoundOn] = useAccountPreference("isVideoSoundOn", true);
+  const [startedAt, setStartedAt] = useState(null);
+  const stopController = useRef(null);
+
+  useEffect(() => {
+    if (!isVisible) stopController.current?.abort();
+  }, [isVisible]);
+
+  /** A denial turns the sound switch off, so the user is not asked again at every video. */
+  async function requestMicrophone() {
+    const permission = await camera.getMicrophonePermission();
+    const { granted } = permission.granted
+      ? permission
+      : await camera.requestMicrophonePermission();
+    if (!granted) {
+      setIsSoundOn(false);
+      showNotice(t("capture.notices.microphoneDenied"));
+    }
+    return granted;
+  }
+
+  /** Resolves to `{ uri, takenAt, durationMs }` when the recording ends, or null if none began. */
+  async function recordVideo() {
+    // Android reports the app as backgrounded during its permission dialog, which must not abort.
+    const hasSound = isSoundOn && (await requestMicrophone());
+    stopController.current = new AbortController();
+    const maxFileSize = Math.min(MAX_VIDEO_BYTES, fileSystem.getFreeBytes() - RESERVED_FREE_BYTES);
+    let takenAt;
+    try {
+      const video = await session.recordVideo({
+        hasSound,
+        maxFileSize,
+        signal: stopController.current.signal,
+        onStart: () => {
+          takenAt = Date.now();
+          setStartedAt(takenAt);
+        },
+      });
+      return video && { uri: video.uri, takenAt, durationMs: Date.now() - takenAt };
+    } finally {
+      setStartedAt(null);
+    }
+  }
+
+  function announceSaved(video) {
+    const isAtLimit =
+      !stopController.current.signal.aborted &&
+      video.byteSize >= MAX_VIDEO_BYTES * LIMIT_REACHED_RATIO;
+    showNotice(t(isAtLimit ? "capture.notices.videoLimit" : "capture.notices.videoSaved"), {
+      tone: isAtLimit ? "accent" : "success",
+      isPersistent: isAtLimit,
+    });
+  }
+
+  return {
+    startedAt,
+    isSoundOn,
+    setIsSoundOn,
+    recordVideo,
+    announceSaved,
+    stopRecording: () => stopController.current?.abort(),
+  };
+}
