@@ -30,13 +30,20 @@ function createChanges({ entity, row }) {
   ];
 }
 
-/** A purged row stays on the phone, unless the server needs it as the parent of another row. */
+/**
+ * The server takes no `purgedAt`, so a purged row that was sent would return to Recently deleted.
+ * It is sent only as the parent of a row that is live or still has a file.
+ */
 function listRowsToSend(database, scope) {
   const entries = listScopeRows(database, scope);
-  const unpurgedRows = entries.map(({ row }) => row).filter((row) => !row.purgedAt);
-  const parentIds = new Set(unpurgedRows.map((row) => row.itemId ?? row.noteId));
+  const rows = entries.map(({ row }) => row);
+  const getParentId = (row) => row.itemId ?? row.noteId;
+  const purgedIds = new Set(rows.filter((row) => row.purgedAt).map((row) => row.id));
+  const isGone = (row) =>
+    row.purgedAt || (row.deletedAt && !row.originalPath && purgedIds.has(getParentId(row)));
+  const parentIds = new Set(rows.filter((row) => !isGone(row)).map(getParentId));
   return entries
-    .filter(({ row }) => !row.purgedAt || parentIds.has(row.id))
+    .filter(({ row }) => !isGone(row) || parentIds.has(row.id))
     .filter(({ entity }) => entity !== "report" || scope.role === "owner");
 }
 

@@ -1,4 +1,15 @@
-import { and, count, eq, inArray, isNotNull, isNull, notExists, or, sql } from "drizzle-orm";
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  notExists,
+  or,
+  sql,
+} from "drizzle-orm";
 import { ENTITIES } from "./entities";
 import { PENDING_TRANSFER_CONDITION, photos } from "./schema/reportTables";
 import { changeEvents, syncFailures } from "./schema/syncTables";
@@ -59,26 +70,28 @@ function createRowSentCondition({ orm }, table) {
 }
 
 /**
- * Returns up to `limit` rows per entity, as `{ entity, id }`, whose transfer can start now: those
- * that have not failed, or with `isRetry` those whose retry is due.
+ * Returns `{ entity, row }` for a row whose transfer can start now, or undefined: one that has not
+ * failed, or with `isRetry` the due one that failed longest ago.
  */
-export function listReadyTransfers(database, { direction, scopeIds, isRetry, limit }) {
-  return FILE_ENTITIES.flatMap((entity) => {
+export function findReadyTransfer(database, { direction, scopeIds, isRetry }) {
+  for (const entity of FILE_ENTITIES) {
     const { table } = ENTITIES[entity];
     const condition = and(
       createPendingCondition(database, table, direction, scopeIds),
       isRetry ? eq(syncFailures.retryState, "due") : isNull(syncFailures.entityId),
       direction === "upload" ? createRowSentCondition(database, table) : undefined,
     );
-    return database.orm
-      .select({ id: table.id })
+    const row = database.orm
+      .select(getTableColumns(table))
       .from(table)
       .leftJoin(syncFailures, createFailureJoin(table, direction))
       .where(condition)
-      .limit(limit)
-      .all()
-      .map(({ id }) => ({ entity, id }));
-  });
+      .orderBy(...(isRetry ? [syncFailures.failedAt] : []))
+      .limit(1)
+      .get();
+    if (row) return { entity, row };
+  }
+  return undefined;
 }
 
 /**

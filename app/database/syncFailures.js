@@ -1,7 +1,8 @@
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { syncFailures } from "./schema/syncTables";
 
-export function recordSyncFailure(database, failure) {
+export function recordSyncFailure(database, fields) {
+  const failure = { ...fields, failedAt: Date.now() };
   database.orm
     .insert(syncFailures)
     .values(failure)

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export default function NoteScreen() {
+  return null;
+}
