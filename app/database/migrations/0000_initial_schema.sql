@@ -103,6 +103,7 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE INDEX `items_by_report` ON `items` (`report_id`,`position`);--> statement-breakpoint
+CREATE INDEX `items_deleted` ON `items` (`purged_at`,`deleted_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE TABLE `measurements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` integer NOT NULL,
@@ -164,6 +165,7 @@ CREATE INDEX `photos_by_report` ON `photos` (`report_id`,`deleted_at`,`kind`);--
 CREATE INDEX `photos_by_name` ON `photos` (`report_id`,`name_key`);--> statement-breakpoint
 CREATE INDEX `photos_by_item` ON `photos` (`item_id`,`deleted_at`,`position`);--> statement-breakpoint
 CREATE INDEX `photos_by_sequence` ON `photos` (`item_id`,`description_key`,`sequence_number`);--> statement-breakpoint
+CREATE INDEX `photos_deleted` ON `photos` (`purged_at`,`deleted_at`) WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX `photos_by_defect` ON `photos` (`defect_id`);--> statement-breakpoint
 CREATE INDEX `photos_pending_transfer` ON `photos` (`report_id`) WHERE ((cloud_id is null) <> (original_path is null) or (edited_cloud_id is null) <> (edited_path is null));--> statement-breakpoint
 CREATE TABLE `reports` (

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // a971e29a2d3b4afa8ba50b9b6680177f
+  // fb2ea1804e8734235b2ffec54c8ca44b

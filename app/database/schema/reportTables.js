@@ -2,6 +2,8 @@ import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { createFileColumns, createSyncedColumns } from "./syncedColumns";
 
+const IS_DELETED_CONDITION = sql.raw("deleted_at is not null");
+
 export const reports = sqliteTable(
   "reports",
   {
@@ -48,7 +50,10 @@ export const items = sqliteTable(
     requiredDescriptions: text({ mode: "json" }).notNull().default([]),
     searchText: text().notNull().default(""),
   },
-  (table) => [index("items_by_report").on(table.reportId, table.position)],
+  (table) => [
+    index("items_by_report").on(table.reportId, table.position),
+    index("items_deleted").on(table.purgedAt, table.deletedAt).where(IS_DELETED_CONDITION),
+  ],
 );
 
 /** Selects the photos whose original or edited copy is on only one of phone and server. */
@@ -96,6 +101,7 @@ export const photos = sqliteTable(
     index("photos_by_name").on(table.reportId, table.nameKey),
     index("photos_by_item").on(table.itemId, table.deletedAt, table.position),
     index("photos_by_sequence").on(table.itemId, table.descriptionKey, table.sequenceNumber),
+    index("photos_deleted").on(table.purgedAt, table.deletedAt).where(IS_DELETED_CONDITION),
     index("photos_by_defect").on(table.defectId),
     index("photos_pending_transfer").on(table.reportId).where(PENDING_TRANSFER_CONDITION),
   ],
