@@ -14,7 +14,7 @@ const nodeProject = {
   testEnvironment: "<rootDir>/dev/testing/CanvasKitEnvironment.js",
   setupFiles: ["<rootDir>/dev/testing/setUpSkia.js"],
   transform: {
-    "\\.(ttf|jpg)$": ASSET_TRANSFORMER,
+    "\\.(ttf|jpg|mp4)$": ASSET_TRANSFORMER,
     "\\.js$": [
       "babel-jest",
       {
@@ -45,7 +45,7 @@ function createNativeProject(platform) {
       "@shopify/react-native-skia/jestSetup",
       "<rootDir>/dev/testing/setUpNativeModules.js",
     ],
-    transform: { "\\.ttf$": ASSET_TRANSFORMER },
+    transform: { "\\.(ttf|mp4)$|samplePhotos.+\\.jpg$": ASSET_TRANSFORMER },
     transformIgnorePatterns: [
       "/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@shopify|standard-navigation))",
       "/node_modules/react-native-reanimated/plugin/",

@@ -30,3 +30,11 @@ export const SAMPLE_PHOTOS = {
   "mug-set": mugSet,
   "mug-chip": mugChip,
 };
+
+const PORTRAIT_NAMES = ["chair-front", "chair-side"];
+
+export function getSamplePhotoSize(name) {
+  return PORTRAIT_NAMES.includes(name)
+    ? { width: 900, height: 1200 }
+    : { width: 1200, height: 900 };
+}

@@ -29,7 +29,7 @@ Module._extensions[".sql"] = (module, filePath) => {
 };
 
 // As under Jest, an imported asset is its absolute path.
-for (const extension of [".ttf", ".jpg"]) {
+for (const extension of [".ttf", ".jpg", ".mp4"]) {
   Module._extensions[extension] = (module, filePath) => {
     module.exports = filePath;
   };
