@@ -1,0 +1,54 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { fileSystem } from "./fileSystem";
+
+// iOS rounds a rotated image's size down, and rejects a crop that exceeds it.
+function clampCrop({ x, y, width, height }, image) {
+  return {
+    originX: x,
+    originY: y,
+    width: Math.min(width, image.width - x),
+    height: Math.min(height, image.height - y),
+  };
+}
+
+function getReducedSize({ width, height }, maxDimension) {
+  const scale = maxDimension / Math.max(width, height);
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** @type {import("./services").ImageProcessor} */
+export const imageProcessor = {
+  async transformImage({ sourceUri, outputUri, maxDimension, quality = 0.9, rotation, crop }) {
+    const context = ImageManipulator.manipulate(sourceUri);
+    let image;
+
+    // The context keeps its result, so a later render applies only the steps added since.
+    async function renderImage() {
+      const previousImage = image;
+      image = await context.renderAsync();
+      previousImage?.release();
+    }
+
+    try {
+      if (rotation) context.rotate(rotation);
+      await renderImage();
+      if (crop) {
+        context.crop(clampCrop(crop, image));
+        await renderImage();
+      }
+      if (maxDimension && Math.max(image.width, image.height) > maxDimension) {
+        context.resize(getReducedSize(image, maxDimension));
+        await renderImage();
+      }
+      const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+      await fileSystem.move(result.uri, outputUri);
+      return { width: result.width, height: result.height };
+    } finally {
+      image?.release();
+      context.release();
+    }
+  },
+};

@@ -1,0 +1,22 @@
+import {
+  Accuracy,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from "expo-location";
+
+// An inspector stands still for minutes, so updates must not depend on movement.
+const WATCH_OPTIONS = { accuracy: Accuracy.High, distanceInterval: 0, timeInterval: 10_000 };
+
+/** @type {import("./services").Location} */
+export const location = {
+  getPermission: () => getForegroundPermissionsAsync(),
+  requestPermission: () => requestForegroundPermissionsAsync(),
+
+  async watchPosition(listener) {
+    const subscription = await watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>
+      listener({ latitude: coords.latitude, longitude: coords.longitude, timestamp }),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,54 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from "@react-native-documents/picker";
+import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
+import DatePicker from "./DatePicker";
+import { fileSystem } from "./fileSystem";
+
+// .xls can be picked, so that the import can explain why it cannot be read.
+const DOCUMENT_TYPES = { pdf: [types.pdf], excel: [types.xlsx, types.xls] };
+
+/** A provider's URI is readable only briefly, and its file may not be downloaded yet. */
+async function copyToCache(uri) {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: "document" }],
+    destination: "cachesDirectory",
+  });
+  if (copy.status !== "success") throw new Error(`Failed to copy ${uri}: ${copy.copyError}`);
+  return copy.localUri;
+}
+
+/** @type {import("./services").Pickers} */
+export const pickers = {
+  DatePicker,
+
+  async pickImages({ allowsMultiple }) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ["images"],
+      allowsMultipleSelection: allowsMultiple,
+      orderedSelection: allowsMultiple,
+      exif: true,
+    });
+    return (assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? null }));
+  },
+
+  async takePhoto() {
+    const { assets } = await launchCameraAsync({ mediaTypes: ["images"] });
+    return assets ? { uri: assets[0].uri } : null;
+  },
+
+  async pickDocument({ kind }) {
+    try {
+      const [document] = await pick({ type: DOCUMENT_TYPES[kind] });
+      const uri = await copyToCache(document.uri);
+      return { uri, name: document.name ?? "", size: fileSystem.getSize(uri) };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+};
