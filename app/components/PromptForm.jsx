@@ -12,6 +12,7 @@ export default function PromptForm({
   initialValue = "",
   submitLabel,
   maxLength,
+  isRequired = true,
   validate,
   onSubmit,
   onClose,
@@ -28,8 +29,7 @@ export default function PromptForm({
   }
 
   async function submitText() {
-    const textError =
-      getTextError(t, text, { isRequired: true, maxLength }) ?? validate?.(text.trim());
+    const textError = getTextError(t, text, { isRequired, maxLength }) ?? validate?.(text.trim());
     setError(textError);
     if (textError || isSubmitting) return;
     setIsSubmitting(true);

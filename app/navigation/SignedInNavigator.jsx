@@ -21,6 +21,7 @@ import ReportFormScreen from "../screens/reportForm/ReportFormScreen";
 import ResultScreen from "../screens/result/ResultScreen";
 import SearchScreen from "../screens/search/SearchScreen";
 import ShareLinkScreen from "../screens/shareLink/ShareLinkScreen";
+import ShotListScreen from "../screens/shotList/ShotListScreen";
 import ViewerScreen from "../screens/viewer/ViewerScreen";
 import TabNavigator from "./TabNavigator";
 
@@ -37,6 +38,7 @@ export default function SignedInNavigator() {
       <Stack.Screen name="ReportForm" component={ReportFormScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Item" component={ItemScreen} />
+      <Stack.Screen name="ShotList" component={ShotListScreen} />
       <Stack.Screen name="Capture" component={CaptureScreen} options={WITHOUT_SWIPE_BACK} />
       <Stack.Screen name="Gallery" component={GalleryScreen} />
       <Stack.Screen name="Viewer" component={ViewerScreen} />

@@ -1,0 +1,42 @@
+import { createShotKey } from "../domain/shotList";
+import { countPhotosByDescription, getItem, setRequiredDescriptions } from "./items";
+import { listItemSummaries } from "./reportSummaries";
+
+/** Returns each required description of an item as `{ description, photoCount }`. */
+export function listShots(database, itemId) {
+  const { reportId, requiredDescriptions } = getItem(database, itemId);
+  const countsByKey = new Map();
+  for (const row of countPhotosByDescription(database, reportId)) {
+    if (row.itemId !== itemId) continue;
+    const key = createShotKey(row.description);
+    countsByKey.set(key, (countsByKey.get(key) ?? 0) + row.rowCount);
+  }
+  return requiredDescriptions.map((description) => ({
+    description,
+    photoCount: countsByKey.get(createShotKey(description)) ?? 0,
+  }));
+}
+
+/** Returns `{ item, descriptions }` for each item of a report that lacks required descriptions. */
+export function listMissingShots(database, reportId) {
+  return listItemSummaries(database, reportId)
+    .map((item) => ({ item, descriptions: item.shotList.missingDescriptions }))
+    .filter(({ descriptions }) => descriptions.length > 0);
+}
+
+/** Inserts `description` at `index`, or last. Returns `{ isDuplicate }`; a duplicate is not added. */
+export function addShot(database, itemId, description, index = Infinity) {
+  const descriptions = [...getItem(database, itemId).requiredDescriptions];
+  const isDuplicate = descriptions.map(createShotKey).includes(createShotKey(description));
+  if (!isDuplicate) {
+    descriptions.splice(index, 0, description);
+    setRequiredDescriptions(database, itemId, descriptions);
+  }
+  return { isDuplicate };
+}
+
+export function removeShot(database, itemId, description) {
+  const { requiredDescriptions } = getItem(database, itemId);
+  const remainingDescriptions = requiredDescriptions.filter((entry) => entry !== description);
+  setRequiredDescriptions(database, itemId, remainingDescriptions);
+}

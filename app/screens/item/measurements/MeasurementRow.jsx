@@ -1,0 +1,88 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../../../components/AppText";
+import Icon from "../../../components/Icon";
+import ListRow from "../../../components/ListRow";
+import {
+  formatDeviation,
+  formatMeasurementValue,
+  formatSpecification,
+} from "../../../domain/measurements";
+import { colors } from "../../../theme";
+import styles from "./MeasurementRow.styles";
+import { getToleranceAppearance } from "./toleranceAppearance";
+
+/** One series: its specification, and its value or, for several samples, each of their values. */
+export default function MeasurementRow({ series, onPress }) {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const { samples, unit } = series;
+  const specification = formatSpecification(series, language);
+  const measuredSamples = samples.filter((sample) => sample.value !== null);
+  const outSamples = samples.filter((sample) => sample.isWithinTolerance === false);
+  const isComplete = measuredSamples.length === samples.length;
+  const hasFailure = outSamples.length > 0;
+  const appearance = getToleranceAppearance(
+    (outSamples[0] ?? (isComplete ? samples[0] : null))?.isWithinTolerance ?? null,
+  );
+
+  function formatSample({ value, deviation, isWithinTolerance }, sampleUnit) {
+    const text = formatMeasurementValue(value, language, sampleUnit);
+    return isWithinTolerance === false
+      ? `${text}\u00a0(${formatDeviation(deviation, language)})`
+      : text;
+  }
+
+  function getSummary() {
+    if (measuredSamples.length === 0) {
+      const key = onPress ? "item.measurements.enterValue" : "item.measurements.notMeasured";
+      return {
+        text: t(key),
+        variant: "secondary",
+        color: onPress ? colors.accent : colors.textMuted,
+      };
+    }
+    const text =
+      samples.length === 1
+        ? formatSample(samples[0], unit)
+        : t(hasFailure ? "item.measurements.outCount" : "item.measurements.progress", {
+            outCount: outSamples.length,
+            measuredCount: measuredSamples.length,
+            sampleCount: samples.length,
+          });
+    return { text, variant: "rowTitle", color: hasFailure ? colors.danger : colors.text };
+  }
+
+  const summary = getSummary();
+  return (
+    <ListRow
+      title={series.label}
+      subtitle={specification ? t("item.measurements.specification", { specification }) : unit}
+      accessibilityHint={appearance ? t(appearance.labelKey) : undefined}
+      onPress={onPress}
+      right={
+        <View style={styles.summary}>
+          <AppText variant={summary.variant} color={summary.color} isTabular style={styles.value}>
+            {summary.text}
+          </AppText>
+          {appearance && <Icon name={appearance.icon} size={20} color={appearance.color} />}
+        </View>
+      }
+    >
+      {samples.length > 1 && measuredSamples.length > 0 && (
+        <View style={styles.samples}>
+          {measuredSamples.map((sample) => (
+            <AppText
+              key={sample.id}
+              variant="secondary"
+              color={sample.isWithinTolerance === false ? colors.danger : colors.text}
+              isTabular
+            >
+              {formatSample(sample)}
+            </AppText>
+          ))}
+        </View>
+      )}
+    </ListRow>
+  );
+}
