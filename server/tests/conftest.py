@@ -3,6 +3,7 @@
 import os
 import uuid
 from collections.abc import Iterator
+from pathlib import Path
 
 import psycopg
 import pytest
@@ -14,6 +15,7 @@ from sqlalchemy import make_url
 
 from lotmark.app import create_app
 from lotmark.extensions import db
+from tests.phone import Phone, Report
 
 DEFAULT_DATABASE_URL = "postgresql://postgres@127.0.0.1:5432/lotmark"
 
@@ -42,9 +44,10 @@ def migrated_app(database_url: str) -> Flask:
 
 
 @pytest.fixture
-def app(migrated_app: Flask) -> Iterator[Flask]:
+def app(migrated_app: Flask, tmp_path: Path) -> Iterator[Flask]:
     """The application with empty tables. Changes to its config last for one test."""
     original_config = dict(migrated_app.config)
+    migrated_app.config["MEDIA_DIRECTORY"] = str(tmp_path / "media")
     yield migrated_app
     migrated_app.config.update(original_config)
     with migrated_app.app_context():
@@ -56,3 +59,21 @@ def app(migrated_app: Flask) -> Iterator[Flask]:
 @pytest.fixture
 def client(app: Flask) -> FlaskClient:
     return app.test_client()
+
+
+@pytest.fixture
+def leader(app: Flask) -> Phone:
+    return Phone(app, is_pro=True)
+
+
+@pytest.fixture
+def report(leader: Phone) -> Report:
+    return leader.create_report()
+
+
+@pytest.fixture
+def member(app: Flask, leader: Phone, report: Report) -> Phone:
+    """A free account in the active group of `report`."""
+    phone = Phone(app)
+    phone.join_group(leader.start_group(report.id))
+    return phone
