@@ -6,6 +6,22 @@ import { createComparisonKey, normalizeText } from "../utils/text";
 import { deleteRow, getRow, insertRow, restoreRow, updateRow } from "./applyLocalChange";
 import { defects, items, photos } from "./schema/reportTables";
 
+const GALLERY_COLUMNS = {
+  id: photos.id,
+  reportId: photos.reportId,
+  itemId: photos.itemId,
+  authorId: photos.authorId,
+  kind: photos.kind,
+  name: photos.name,
+  durationMs: photos.durationMs,
+  syncState: photos.syncState,
+  originalPath: photos.originalPath,
+  cloudId: photos.cloudId,
+  editId: photos.editId,
+  editedPath: photos.editedPath,
+  editedCloudId: photos.editedCloudId,
+};
+
 const isLivePhoto = isNull(photos.deletedAt);
 const joinsLiveDefect = and(eq(defects.id, photos.defectId), isNull(defects.deletedAt));
 
@@ -24,11 +40,7 @@ export function listItemPhotos(database, itemId, { limit = -1 } = {}) {
     .all();
 }
 
-/**
- * Returns a report's photos and videos by item, then by position. `defectClass` is null unless the
- * photo belongs to a non-deleted defect. `columns` narrows the selection.
- */
-export function listReportPhotos(database, reportId, columns = getTableColumns(photos)) {
+function selectReportPhotos(database, reportId, columns) {
   return database.orm
     .select({ ...columns, defectClass: defects.defectClass })
     .from(photos)
@@ -37,6 +49,19 @@ export function listReportPhotos(database, reportId, columns = getTableColumns(p
     .where(and(eq(photos.reportId, reportId), isLivePhoto))
     .orderBy(items.position, items.id, photos.position, photos.id)
     .all();
+}
+
+/**
+ * Returns a report's photos and videos by item, then by position. `defectClass` is null unless the
+ * photo belongs to a non-deleted defect.
+ */
+export function listReportPhotos(database, reportId) {
+  return selectReportPhotos(database, reportId, getTableColumns(photos));
+}
+
+/** Like `listReportPhotos`, with only the columns that a thumbnail and its badges read. */
+export function listGalleryPhotos(database, reportId) {
+  return selectReportPhotos(database, reportId, GALLERY_COLUMNS);
 }
 
 export function getLatestPhoto(database, reportId) {

@@ -1,5 +1,6 @@
 import { openDatabase } from "../database/openDatabase";
 import { createMediaStorage } from "../media/createMediaStorage";
+import { purgeExpiredRows } from "../media/purgeDeleted";
 import { completePendingCaptures } from "../media/saveCapture";
 
 /** Opens an account's database and files, and finishes the work that a killed process left. */
@@ -8,5 +9,9 @@ export async function openAccount(accountId, services) {
   const database = await openDatabase(accountId, services);
   const mediaStorage = createMediaStorage({ accountId, fileSystem, imageProcessor });
   await completePendingCaptures({ database, fileSystem, mediaStorage });
+  // Not awaited: the first screen does not wait for file removal, and the next start retries it.
+  purgeExpiredRows({ database, fileSystem, mediaStorage }).catch((error) => {
+    console.warn("Purging expired rows failed", error);
+  });
   return { accountId, database, mediaStorage };
 }
