@@ -36,6 +36,15 @@ export function setDescriptionEntries(database, listId, entries) {
   return updateRow(database, "descriptionList", listId, { entries: getUniqueTexts(entries) });
 }
 
+export function insertDescriptionEntry(database, listId, entry, index) {
+  const { entries } = getDescriptionList(database, listId);
+  setDescriptionEntries(database, listId, [
+    ...entries.slice(0, index),
+    entry,
+    ...entries.slice(index),
+  ]);
+}
+
 /** Appends the `entries` that the list lacks, and returns how many were added and skipped. */
 export function addDescriptionEntries(database, listId, entries) {
   const storedEntries = getDescriptionList(database, listId).entries;

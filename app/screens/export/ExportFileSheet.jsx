@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import AppText from "../../components/AppText";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import ListRow from "../../components/ListRow";
+import Sheet from "../../components/Sheet";
+import { deleteExport, getExportFile } from "../../export/exportFiles";
+import useAccountContext from "../../hooks/useAccountContext";
+import usePlanGate from "../../hooks/usePlanGate";
+import useServices from "../../hooks/useServices";
+import { showConfirmDialog } from "../../stores/dialogStore";
+import { showToast } from "../../stores/showToast";
+import ExportJobRow from "./ExportJobRow";
+
+/** What to do with an exported file. `skippedNames` is given only for one that just finished. */
+export default function ExportFileSheet({ job, skippedNames, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccountContext();
+  const services = useServices();
+  const { requirePro } = usePlanGate();
+  const file = getExportFile(account.mediaStorage, job);
+  const isNew = skippedNames !== undefined;
+  const hasActiveLink = job.shareLink !== null;
+
+  async function runFileAction(action) {
+    try {
+      await action();
+    } catch (error) {
+      console.warn(`An action on export ${job.id} failed`, error);
+      showToast(t("exporting.errors.fileAction"), { tone: "danger" });
+    }
+  }
+
+  function openShareLink() {
+    onClose();
+    // An existing link stays reachable without Pro, so that it can be revoked.
+    if (hasActiveLink || requirePro("qrSharing"))
+      navigation.navigate("ShareLink", { exportJobId: job.id });
+  }
+
+  async function deleteFile() {
+    const isConfirmed = await showConfirmDialog({
+      title: t("exporting.deleteTitle"),
+      message: t(hasActiveLink ? "exporting.deleteLinkedMessage" : "exporting.deleteMessage"),
+      confirmLabel: t("exporting.deleteFile"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteExport({ ...account, services }, job);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t(isNew ? "exporting.ready" : "exporting.earlierFile")}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t("common.share")}
+          onPress={() => runFileAction(() => services.sharing.shareFile(file))}
+        />
+      }
+    >
+      <Card>
+        <ExportJobRow job={job} />
+      </Card>
+      {skippedNames?.length > 0 && (
+        <>
+          <Banner tone="accent" message={t("exporting.skipped", { count: skippedNames.length })} />
+          <AppText variant="secondary" isMuted selectable>
+            {skippedNames.join("\n")}
+          </AppText>
+        </>
+      )}
+      <Card>
+        {job.format === "pdf" && !job.isZip && (
+          <ListRow
+            icon="print-outline"
+            title={t("exporting.preview")}
+            onPress={() => runFileAction(() => services.printing.previewPdf(file.uri))}
+          />
+        )}
+        <ListRow
+          icon="qr-code-outline"
+          title={t("exporting.shareByQr")}
+          subtitle={t("exporting.shareByQrHint")}
+          onPress={openShareLink}
+        />
+        {!isNew && (
+          <ListRow
+            icon="trash-outline"
+            title={t("exporting.deleteFile")}
+            isDestructive
+            onPress={() => runFileAction(deleteFile)}
+          />
+        )}
+      </Card>
+    </Sheet>
+  );
+}
