@@ -40,7 +40,8 @@ function listRowsToSend(database, scope) {
   const getParentId = (row) => row.itemId ?? row.noteId;
   const purgedIds = new Set(rows.filter((row) => row.purgedAt).map((row) => row.id));
   const isGone = (row) =>
-    row.purgedAt || (row.deletedAt && !row.originalPath && purgedIds.has(getParentId(row)));
+    row.purgedAt ||
+    (purgedIds.has(getParentId(row)) && !row.originalPath && (row.deletedAt || row.noteId));
   const parentIds = new Set(rows.filter((row) => !isGone(row)).map(getParentId));
   return entries
     .filter(({ row }) => !isGone(row) || parentIds.has(row.id))

@@ -9,6 +9,8 @@ export const TEXT_LIMITS = {
   description: 80,
   listName: 80,
   companyName: 120,
+  noteTitle: 120,
+  noteBody: 100_000,
 };
 
 /** Returns the message for a `text` that breaks its rule, or null. */

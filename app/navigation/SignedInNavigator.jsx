@@ -14,6 +14,7 @@ import GroupScreen from "../screens/group/GroupScreen";
 import ItemScreen from "../screens/item/ItemScreen";
 import JoinGroupScreen from "../screens/joinGroup/JoinGroupScreen";
 import NoteScreen from "../screens/note/NoteScreen";
+import NotePhotoScreen from "../screens/notePhoto/NotePhotoScreen";
 import RecentlyDeletedScreen from "../screens/recentlyDeleted/RecentlyDeletedScreen";
 import ReportScreen from "../screens/report/ReportScreen";
 import ReportAqlScreen from "../screens/reportAql/ReportAqlScreen";
@@ -54,6 +55,7 @@ export default function SignedInNavigator() {
       <Stack.Screen name="BuiltInSet" component={BuiltInSetScreen} />
       <Stack.Screen name="DescriptionImport" component={DescriptionImportScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
+      <Stack.Screen name="NotePhoto" component={NotePhotoScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />

@@ -64,6 +64,5 @@ export function createRetryingWorker({ runPass, onError, signal }) {
     requestPass,
     retryNow,
     isWaitingToRetry: () => retryTimer !== null,
-    isRunning: () => runningPasses !== null,
   };
 }

@@ -196,7 +196,6 @@ export function createSyncEngine({ onStatusChange, onUnauthorized, ...services }
     setAutomaticBackup,
     restore,
     adoptScope,
-    isBusy: () => Object.values(workers).some((worker) => worker.isRunning()),
     listRestorableScopes: () => fetchRestorableScopes(context),
     hasCloudOnlyData: () => hasCloudOnlyData(context),
     deleteCloudCopy: () => deleteCloudCopy(context),

@@ -2,7 +2,7 @@ import { fetchChangedRows } from "../api/sync";
 import { applyRemoteRows } from "../database/applyRemoteRows";
 import { isScopeReplaced, storeRemoteScope } from "../database/enrolment";
 import { getSyncScope, updateSyncScope } from "../database/syncScopes";
-import { removePurgedFiles } from "../media/removePurgedFiles";
+import { removePurgedFiles } from "../media/purgeDeleted";
 
 function storePage(database, page) {
   return database.runTransaction(() => {
@@ -35,7 +35,7 @@ export async function pullChanges(context, scopeId) {
     const page = await fetchChangedRows(context, scopeId, getSyncScope(database, scopeId).cursor);
     const outcome = storePage(database, page);
     removeReplacedEdits(context, outcome.changes);
+    if (outcome.changes.some(({ row }) => row.purgedAt)) await removePurgedFiles(context);
     hasMore = outcome.hasMore;
   }
-  await removePurgedFiles(context, getSyncScope(database, scopeId));
 }

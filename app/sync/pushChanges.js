@@ -7,9 +7,9 @@ const MAX_BATCH_EVENT_COUNT = 500;
 /** Far below the server's body limit, and small enough to send on a weak connection. */
 const MAX_BATCH_CHARACTER_COUNT = 500_000;
 
-function getNextBatch(database, scopeId) {
+function getNextBatch(database, scopeId, maxEventCount) {
   let characterCount = 0;
-  return listChangeEvents(database, scopeId, MAX_BATCH_EVENT_COUNT).filter((event, index) => {
+  return listChangeEvents(database, scopeId, maxEventCount).filter((event, index) => {
     characterCount += JSON.stringify(event.fields).length;
     return index === 0 || characterCount <= MAX_BATCH_CHARACTER_COUNT;
   });
@@ -44,13 +44,22 @@ function storeResults(database, events, results) {
   });
 }
 
-/** Sends the outbox of `scopeId` in order. An event leaves it only when the server has answered. */
+/**
+ * Sends the outbox of `scopeId` in order. An event leaves it only when the server has answered.
+ * A server with lower limits than the defaults gets smaller batches.
+ */
 export async function pushChanges(context, scopeId) {
   const { database } = context;
-  let events = getNextBatch(database, scopeId);
+  let maxEventCount = MAX_BATCH_EVENT_COUNT;
+  let events = getNextBatch(database, scopeId, maxEventCount);
   while (events.length > 0) {
-    const results = await sendChangeEvents(context, scopeId, events.map(serializeEvent));
-    storeResults(database, events, results);
-    events = getNextBatch(database, scopeId);
+    try {
+      const results = await sendChangeEvents(context, scopeId, events.map(serializeEvent));
+      storeResults(database, events, results);
+    } catch (error) {
+      if (error.status !== 413 || events.length === 1) throw error;
+      maxEventCount = Math.ceil(events.length / 2);
+    }
+    events = getNextBatch(database, scopeId, maxEventCount);
   }
 }

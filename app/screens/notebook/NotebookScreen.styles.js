@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export default StyleSheet.create({
+  search: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
+  list: { paddingHorizontal: spacing.screen, paddingBottom: 84 },
+  empty: { flexGrow: 1, paddingHorizontal: spacing.screen },
+});
