@@ -20,13 +20,14 @@ export function showConfirmDialog(options) {
   });
 }
 
-/** Resolves to true if the user agrees to lose unsaved input. */
-export function confirmDiscard(t) {
+/** Resolves to true if the user agrees to lose unsaved input. `texts` replaces the title or message. */
+export function confirmDiscard(t, texts) {
   return showConfirmDialog({
     title: t("common.discardTitle"),
     message: t("common.discardMessage"),
     confirmLabel: t("common.discard"),
     cancelLabel: t("common.keepEditing"),
     isDestructive: true,
+    ...texts,
   });
 }

@@ -1,0 +1,18 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../../dev/testing/renderScreen";
+import DescriptionsScreen from "./DescriptionsScreen";
+
+test("the built-in sets can be shown in the other language", async () => {
+  await renderScreen(DescriptionsScreen);
+  fireEvent.press(screen.getByRole("radio", { name: "Tiếng Việt" }));
+  expect(screen.getByText("Nội thất")).toBeOnTheScreen();
+});
+
+test("a free account does not reach the Excel import", async () => {
+  const { getCurrentRoute } = await renderScreen(DescriptionsScreen, {
+    plan: "free",
+    routeNames: ["DescriptionImport"],
+  });
+  fireEvent.press(screen.getByRole("button", { name: "Import from Excel" }));
+  expect(getCurrentRoute().name).toBe("Subject");
+});

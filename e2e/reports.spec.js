@@ -1,0 +1,39 @@
+import { expect, test } from "./support/fixtures";
+
+const REPORT = { title: "Lot A", items: [{ name: "Carton" }, { name: "Chair" }] };
+
+async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+test("a deleted report returns with Undo", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  await phone.openReport("Lot A");
+  await phone.tap("More");
+  await phone.tap("Delete report");
+  await expect(phone.page.getByText("No reports yet.")).toBeVisible();
+  await phone.tap("Undo");
+  await expect(phone.getText("Lot A")).toBeVisible();
+});
+
+test("an item dragged by its handle keeps its new position", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  await phone.openReport("Lot A");
+  const from = await getCenter(phone.getButton("Drag to reorder Chair"));
+  const to = await getCenter(phone.getButton("Drag to reorder Carton"));
+  await phone.drag(from, { ...to, y: to.y - 10 }, { holdMs: 700 });
+  await expect
+    .poll(() => phone.queryDatabase("SELECT name FROM items ORDER BY position"))
+    .toEqual([{ name: "Chair" }, { name: "Carton" }]);
+});
+
+test("an edited title shows on the report's card", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  await phone.openReport("Lot A");
+  await phone.tap("Edit details");
+  await phone.page.getByLabel("Title", { exact: true }).fill("Lot B");
+  await phone.tap("Save");
+  await phone.tap("Back");
+  await expect(phone.page.getByTestId("report-card")).toContainText("Lot B");
+});
