@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm";
+import { and, asc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import { ZERO_COUNTS } from "../domain/aql";
 import { deleteRow, getRow, insertRow, restoreRow, updateRow } from "./applyLocalChange";
 import { defects, items, photos } from "./schema/reportTables";
@@ -139,25 +139,20 @@ export function getDefectCountsByItem(database, reportId) {
   return countsByItemId;
 }
 
-/**
- * Returns a Map from each of `reportIds` to its quantities per class: `counts` of the defects that
- * count toward AQL, and `totalCounts` of all.
- */
-export function getDefectCountsByReport(database, reportIds) {
-  const { reportId, defectClass, countsTowardAql } = defects;
+/** Returns a report's quantities per class: `counts` toward AQL, and `totalCounts` of all defects. */
+export function getDefectCounts(database, reportId) {
+  const { defectClass, countsTowardAql } = defects;
   const rows = database.orm
-    .select({ reportId, defectClass, countsTowardAql, quantitySum })
+    .select({ defectClass, countsTowardAql, quantitySum })
     .from(defects)
-    .where(and(inArray(reportId, reportIds), isNull(defects.deletedAt)))
-    .groupBy(reportId, defectClass, countsTowardAql)
+    .where(isInReport(reportId))
+    .groupBy(defectClass, countsTowardAql)
     .all();
-  const countsByReportId = new Map(
-    reportIds.map((id) => [id, { counts: { ...ZERO_COUNTS }, totalCounts: { ...ZERO_COUNTS } }]),
-  );
+  const counts = { ...ZERO_COUNTS };
+  const totalCounts = { ...ZERO_COUNTS };
   for (const row of rows) {
-    const { counts, totalCounts } = countsByReportId.get(row.reportId);
     totalCounts[row.defectClass] += row.quantitySum;
     if (row.countsTowardAql) counts[row.defectClass] += row.quantitySum;
   }
-  return countsByReportId;
+  return { counts, totalCounts };
 }

@@ -2,7 +2,7 @@ import { and, desc, eq, isNull, ne, or } from "drizzle-orm";
 import { DEFECT_CLASSES } from "../domain/aql";
 import { SIGNATURE_FIELDS, evaluateReport, getValidSignatures } from "../domain/reportResult";
 import { getRow, updateRow } from "./applyLocalChange";
-import { addTallies, getDefectCountsByReport } from "./defects";
+import { addTallies, getDefectCounts } from "./defects";
 import { listItems } from "./items";
 import { listReportSeries } from "./measurements";
 import { defects, items, measurements, photos, reports } from "./schema/reportTables";
@@ -14,12 +14,11 @@ export const FINDINGS_TABLES = [reports, items, photos, defects, measurements];
 /** Returns the findings that depend only on the report's row and its defects. */
 export function getReportStatus(database, reportId) {
   const report = getRow(database, "report", reportId);
-  const defectCounts = getDefectCountsByReport(database, [reportId]).get(reportId);
+  const defectCounts = getDefectCounts(database, reportId);
   const evaluation = evaluateReport(report, defectCounts);
   return {
     ...defectCounts,
     ...evaluation,
-    sampling: report.sampling,
     remarks: report.remarks,
     signatures: getValidSignatures(report, evaluation.signatureKey),
   };
@@ -43,18 +42,6 @@ export function getReportFindings(database, reportId) {
     ...getReportStatus(database, reportId),
     outOfTolerance: listOutOfToleranceSamples(database, reportId),
   };
-}
-
-/** Returns a Map from report id to result, with one query for all of `reportRows`. */
-export function getReportResults(database, reportRows) {
-  const reportIds = reportRows.map((report) => report.id);
-  const countsByReportId = getDefectCountsByReport(database, reportIds);
-  return new Map(
-    reportRows.map((report) => [
-      report.id,
-      evaluateReport(report, countsByReportId.get(report.id)).result,
-    ]),
-  );
 }
 
 /** Returns the reports that this account can save a plan to, newest first. */
