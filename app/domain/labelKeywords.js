@@ -19,70 +19,84 @@ function splitPhrases(phrases) {
 
 const CARTON_WORDS = "carton, ctn, box, case, package, pkg, thung, kien";
 
-/** Phrases in lower case without diacritics. Where two match, the longer one wins. */
+/** Phrases in lower case without diacritics. The longest match wins, then the later one. */
 const PHRASES_BY_FIELD = {
   po: [
     ...splitPhrases("po, purchase order, order, order ref, po ref, don hang, don dat hang"),
     ...combinePhrases("customer, cust, buyer, client", "po, order"),
     ...combinePhrases("so, ma", "po, dh, don, don hang, don dat hang"),
   ],
-  cartonNumber: splitPhrases(`${CARTON_WORDS}, c no, c/n, crtn, so thung, so kien, stt thung`),
+  cartonNumber: splitPhrases(`${CARTON_WORDS}, c no, c/n, c/t, crtn, so thung, so kien, stt thung`),
   color: [
-    ...splitPhrases("color, colour, colors, colours, colorway, colourway, col, clr"),
+    ...splitPhrases("color, colour, colors, colours, colorway, colourway, col, clr, shade"),
     ...splitPhrases("mau, mau sac, ma mau"),
-    ...combinePhrases("color, colour", "name, code"),
   ],
   size: splitPhrases("size, sizes, sz, co, co so, kich co, kich thuoc"),
   [OTHER_FIELD]: [
     ...splitPhrases(`style, item, article, art, model, sku, ref, upc, ean, sscc, barcode, lot,
       batch, description, desc, product, material, fabric, brand, season, dept, department, vendor,
+      pack, dest, gender, volume, cbm, company, consignee,
       supplier, buyer, customer, ship to, destination, port of, origin, country of origin, made in,
       date, ship date, invoice, contract, qty, quantity, total, nw, gw, weight, net weight, net wt,
       gross weight, gross wt, meas, measurement, dimension, dimensions, fragile, keep dry,
-      handle with care, this side up, po box, mau so, ma hang, ten hang, so luong, khoi luong,
+      handle with care, this side up, po box,
+      post box, post office box, mau so, ma hang, ten hang, so luong, khoi luong,
       trong luong, xuat xu, san xuat tai, khach hang, ngay, ngay don hang, nsx, hsd, hang de vo`),
     ...combinePhrases("po, order", "date, line, qty, quantity, type"),
-    ...combinePhrases("sales, work, production", "order"),
+    ...combinePhrases("sales, work, production, factory", "order"),
     ...combinePhrases(CARTON_WORDS, "size, dimension, dimensions, meas, qty, weight, count, pack"),
     ...combinePhrases("pallet, polybag, bag, pack, packing, lot, sample, inner", "size"),
-    ...combinePhrases("total, qty, pcs, qty per, pcs per, units per, no of", CARTON_WORDS),
+    ...combinePhrases(
+      "total, qty, quantity, pcs, units, qty per, pcs per, units per, no of",
+      CARTON_WORDS,
+    ),
     ...combinePhrases("tong, tong so, so luong, kich thuoc, kich co, trong luong", "thung, kien"),
   ],
   [PLAIN_TEXT]: [
     ...combinePhrases("one, free, plus, king, queen, full, twin, solid, assorted, mixed", "size"),
     ...combinePhrases("multi, solid, assorted, mixed", "color, colour, colors, colours"),
     ...combinePhrases("color, colour, colors, colours, size, sizes", "may, box, fast, chart"),
-    ...combinePhrases("per, sets, prs, pairs, cai, chiec", CARTON_WORDS),
+    ...combinePhrases(
+      "per, sets, prs, pairs, cai, chiec, storage, gift, tool, pillow",
+      CARTON_WORDS,
+    ),
   ],
 };
 
 /** Characters that OCR confuses with a keyword's letters. */
-const LOOKALIKES = { o: "o0q", i: "il1!", l: "li1", s: "s5", z: "z2", b: "b8" };
-const LETTER_GAP = "[.,'’/]?";
+const LOOKALIKES = { o: "o0q", i: "il1!", l: "li1", s: "s5", z: "z2", b: "b8", u: "uv" };
+const LETTER_GAP = "[.'’]?";
 const WORD_GAP = "[ .,'’/]{0,3}";
-const NUMBER_SUFFIX = `(?:${WORD_GAP}(?:number|num|nbr|nr|n[o0°º]s?|s[o06]|id)(?![a-z]))?`;
+const SUFFIX_WORDS = "number|num|nbr|nr|n[o0°º]s?|s[o06]|id|seq|name|code|desc|range";
+const OPTIONAL_SUFFIX = `(?:${WORD_GAP}(?:${SUFFIX_WORDS})(?![a-z]))?`;
+
+/** Matches a word with punctuation between its letters, or spaced out: "P . O .", "S I Z E". */
+function createWordPattern(word) {
+  const letters = [...word].map((letter) => `[${LOOKALIKES[letter] ?? letter}]`);
+  if (word.length === 2) return letters.join(WORD_GAP);
+  // Accepting a single space would turn "SIZE S" into "SIZES".
+  return `(?:${letters.join(LETTER_GAP)}|${letters.join("[ .]+")})`;
+}
 
 function createPhrasePattern(phrase) {
-  const words = phrase.split(" ").map((word) =>
-    [...word]
-      .map((letter) => `[${LOOKALIKES[letter] ?? letter}]`)
-      // Abbreviations are also printed spaced out: "P . O .".
-      .join(word.length === 2 ? WORD_GAP : LETTER_GAP),
-  );
+  const words = phrase.split(" ").map(createWordPattern);
   // A keyword ends at a word's end, and a lookalike digit does not split a number: "P04512".
-  return `${words.join(WORD_GAP)}${NUMBER_SUFFIX}(?![a-z])(?!(?<=\\d)\\d)`;
+  return `${words.join(WORD_GAP)}${OPTIONAL_SUFFIX}(?![a-z])(?!(?<=\\d)\\d)`;
 }
 
 const KEYWORD_RULES = [
+  // Any word before a colon names a field, even an unknown one.
+  { field: OTHER_FIELD, pattern: /[a-z]{3,}(?=\.? ?:)/y },
   ...Object.entries(PHRASES_BY_FIELD).flatMap(([field, phrases]) =>
     phrases.map((phrase) => ({ field, pattern: new RegExp(createPhrasePattern(phrase), "y") })),
   ),
-  // Any other word before a colon names a field too.
-  { field: OTHER_FIELD, pattern: /[a-z]{3,}(?=\.? ?:)/y },
 ];
 
-/** Words that equal a keyword once diacritics are removed: "mẫu" (sample), "có" and "Co., Ltd". */
-const HOMOGRAPHS = /^(mẫu|có|cô|c\W*[o0q]\W*$)/i;
+/** Without diacritics, "mẫu" (sample) equals "màu" (colour). */
+const SAMPLE_WORD = /^mẫu/i;
+
+/** Without diacritics, "cỡ" (size) equals "có", "cỏ" and "Co., Ltd". */
+const SIZE_HOMOGRAPH = /^c\W*[o0qóòỏọôốổộơờ]\W*$/i;
 
 /** Returns `line` in lower case without diacritics, with every character at its original index. */
 function foldLine(line) {
@@ -96,16 +110,24 @@ function matchLongestKeyword(foldedLine, start) {
   let longest = null;
   for (const { field, pattern } of KEYWORD_RULES) {
     pattern.lastIndex = start;
-    if (pattern.test(foldedLine) && pattern.lastIndex > (longest?.end ?? start)) {
+    if (pattern.test(foldedLine) && pattern.lastIndex >= (longest?.end ?? start)) {
       longest = { field, start, end: pattern.lastIndex };
     }
   }
   return longest;
 }
 
-function isHomograph(line, keyword) {
-  const isUnaccentedSize = /^\s*co\s*(:\s*(\d+|x*[sml])\s*)?$/i.test(line);
-  return !isUnaccentedSize && HOMOGRAPHS.test(line.slice(keyword.start, keyword.end));
+/** A code such as "C01" is a value, although its lookalikes spell "COL". */
+function isMostlyDigits(text) {
+  return text.replace(/\D/g, "").length > text.replace(/[^a-z]/g, "").length;
+}
+
+/** Returns the field of `keyword`, corrected by the diacritics that folding removed. */
+function resolveField(line, keyword) {
+  const printedText = line.slice(keyword.start, keyword.end);
+  if (SAMPLE_WORD.test(printedText)) return OTHER_FIELD;
+  const isSizeLine = /^c.\s*(:\s*(\d+|\d?x*[sml])?)?$/i.test(line);
+  return SIZE_HOMOGRAPH.test(printedText) && !isSizeLine ? PLAIN_TEXT : keyword.field;
 }
 
 /**
@@ -120,10 +142,10 @@ export function findKeywords(line) {
   // A word after a hyphen belongs to a code such as "HK-PO-22".
   for (const { index } of foldedLine.matchAll(/(?<![a-z0-9]-?)[a-z0-9]/g)) {
     const keyword = index < scannedIndex ? null : matchLongestKeyword(foldedLine, index);
-    if (!keyword || !/[a-z]/.test(foldedLine.slice(index, keyword.end))) continue;
+    if (!keyword || isMostlyDigits(foldedLine.slice(index, keyword.end))) continue;
     scannedIndex = keyword.end;
-    if (keyword.field === PLAIN_TEXT) continue;
-    keywords.push(isHomograph(line, keyword) ? { ...keyword, field: OTHER_FIELD } : keyword);
+    const field = resolveField(line, keyword);
+    if (field !== PLAIN_TEXT) keywords.push({ ...keyword, field });
   }
   return keywords;
 }

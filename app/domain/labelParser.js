@@ -1,5 +1,5 @@
 import { findKeywords, OTHER_FIELD } from "./labelKeywords";
-import { readFieldValues, trimPunctuation, UNITS } from "./labelValues";
+import { isSizeRun, readFieldValues, trimPunctuation, UNITS } from "./labelValues";
 
 /** One table cell: "12 OF 80", "24 PCS", "ONE SIZE", or a single word. */
 const TABLE_CELL = new RegExp(
@@ -14,7 +14,8 @@ const UNIT_HEADING = new RegExp(`^[\\s|]+(?:${UNITS})\\W*$`, "i");
 function isPartOfValue(line, keyword, previousKeyword) {
   const textBefore = line.slice(previousKeyword.end, keyword.start);
   const textAfter = line.slice(keyword.end);
-  return /^[ .#)]*: ?$/.test(textBefore) && !/^[ .]*[:;#]/.test(textAfter);
+  const isValueDue = /^[ .#)]*: ?$|\d\/$/.test(textBefore);
+  return isValueDue && !/^[ .]*[:;#]/.test(textAfter);
 }
 
 /**
@@ -77,12 +78,16 @@ function splitTableRow(row, fields) {
   return cells;
 }
 
+function endsWithNumber(row) {
+  return /\d$/.test(row);
+}
+
 /** Reads the rows under a header such as "COLOR SIZE QTY", up to the first that does not fit. */
 function readTable(fields, rows) {
   const segments = [];
-  for (const [rowIndex, row] of rows.entries()) {
+  for (const row of rows) {
     const cells = splitTableRow(row, fields);
-    if (!cells || (rowIndex > 0 && !/\d/.test(row))) break;
+    if (!cells || endsWithNumber(row) !== endsWithNumber(rows[0])) break;
     segments.push(...fields.map((field, index) => ({ field, text: cells[index] })));
   }
   return segments;
@@ -95,6 +100,23 @@ function readColumns(fields, rows) {
   return filledFields.map((field, index) => ({ field, text: rows[index] }));
 }
 
+/** "COLOR S M L" heads a table with a colour in each row and a quantity under each size. */
+function createMatrixBlocks(sizeRun) {
+  const quantityFields = sizeRun.split(/\s+/).map(() => OTHER_FIELD);
+  return [
+    { inline: [{ field: "size", text: sizeRun }] },
+    { headers: [["color", ...quantityFields]], rows: [] },
+  ];
+}
+
+/** Under a bare keyword, a value can start with that keyword: "PO NO." above "PO4512". */
+function isPrefixedValue(line, segments, block) {
+  const [segment] = segments;
+  const isValueDue = block?.rows?.length === 0 && block.headers.at(-1).join() === segment.field;
+  const isBareValue = segments.length === 1 && hasValue(segment) && !/[:;#]/.test(line);
+  return isValueDue && isBareValue && segment.field !== OTHER_FIELD;
+}
+
 /**
  * Groups lines into blocks: lines of bare keywords (`headers`), then the keyword-free lines under
  * them (`rows`). A line that holds both keywords and values is a block of its own (`inline`).
@@ -104,8 +126,10 @@ function groupLines(lines) {
   for (const line of lines) {
     const segments = splitIntoSegments(line);
     const block = blocks.at(-1);
-    if (segments.length === 0) {
+    if (segments.length === 0 || isPrefixedValue(line, segments, block)) {
       block?.rows?.push(line);
+    } else if (segments[0].field === "color" && isSizeRun(segments[0].text.trim())) {
+      blocks.push(...createMatrixBlocks(segments[0].text.trim()));
     } else if (segments.some((segment) => hasValue(segment) && !UNIT_HEADING.test(segment.text))) {
       blocks.push({ inline: segments });
     } else {

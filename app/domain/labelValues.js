@@ -1,6 +1,6 @@
 /** Punctuation that separates a keyword from its value, or one field from the next. */
-const LEADING_PUNCTUATION = /^[\s:;.,#=|)\]*_–—/-]+/;
-const TRAILING_PUNCTUATION = /[\s:;.,#=|([*_–—/-]+$/;
+const LEADING_PUNCTUATION = /^[\s:;.,#=|•·)\]*_–—/-]+/;
+const TRAILING_PUNCTUATION = /[\s:;.,#=|•·([*_–—/-]+$/;
 const COLUMN_BREAK = /\t|\|| {3,}/;
 const LIST_SEPARATOR = /\s*(?:,(?!\d\b)|[;&+]| and )\s*/i;
 
@@ -12,15 +12,23 @@ const DATE = /^\d{1,2}[/.-]\d{1,2}[/.-]\d{4}$/;
 
 /** A code that contains a digit, with an optional short prefix: "4512", "TR/26/048", "VN 2093". */
 const PO_NUMBER = /^(?:[A-Z]{2,3} (?=\d{3}))?(?=\S*\d)[\p{L}\d]+(?:[/._-][\p{L}\d]+)*/u;
+const DIGIT_GROUPS = /^\d{2,}( \d{3,})+$/;
 const CARTON_NUMBER = /^(?:[a-z]{1,2}-?)?\d[a-z\d]*(?:-\d+)?(?![.,]?\d)/i;
 const CARTON_TOTAL = /\s*(?:[o0]f|\/)\s*\d*\b.*$/i;
-const SIZE_CODE = /\d|^x*[sml]\b|\b(small|medium|large|size|os|king|queen|twin)\b/i;
+const SIZE_CODE =
+  /\d|^x*(s+|m|l+)\b|\b(small|medium|large|size|os|osfa|free|std|standard|regular|full|king|queen|twin)\b/i;
+const SIZE_RUN = /^(?:(?:\d?x*[sml]|\d\d)(?:\s+|$)){3,}$/i;
 
 const MAX_VALUE_WORD_COUNT = 4;
 
 /** Returns `text` without the separators around it. */
 export function trimPunctuation(text) {
   return text.replace(LEADING_PUNCTUATION, "").replace(TRAILING_PUNCTUATION, "");
+}
+
+/** Returns whether `text` is a row of size columns, such as "S M L XL". */
+export function isSizeRun(text) {
+  return SIZE_RUN.test(text);
 }
 
 function splitList(text) {
@@ -34,7 +42,7 @@ function isShortText(text) {
 function readPoNumbers(text) {
   return splitList(text.replace(/ \/ /g, ", "))
     .filter((part) => !AMOUNT.test(part))
-    .map((part) => part.match(PO_NUMBER)?.[0])
+    .map((part) => (DIGIT_GROUPS.test(part) ? part : part.match(PO_NUMBER)?.[0]))
     .filter((value) => value && !DATE.test(value));
 }
 
@@ -52,9 +60,7 @@ function readColors(text) {
 function readSizes(text) {
   // Three dimensions describe the carton, not the goods.
   if (THREE_DIMENSIONS.test(text)) return [];
-  return splitList(text.replace(TRAILING_QUANTITY, "")).filter(
-    (value) => SIZE_CODE.test(value) || /^\p{L}+$/u.test(value),
-  );
+  return splitList(text.replace(TRAILING_QUANTITY, "")).filter((value) => SIZE_CODE.test(value));
 }
 
 const READERS_BY_FIELD = {
@@ -66,6 +72,8 @@ const READERS_BY_FIELD = {
 
 /** Returns the values of `field` at the start of `text`, as printed. Other fields give none. */
 export function readFieldValues(field, text) {
-  const [firstColumn] = trimPunctuation(text).split(COLUMN_BREAK);
+  const trimmedText = trimPunctuation(text);
+  if (field === "size" && isSizeRun(trimmedText)) return trimmedText.split(/\s+/);
+  const [firstColumn] = trimmedText.split(COLUMN_BREAK);
   return READERS_BY_FIELD[field]?.(trimPunctuation(firstColumn)) ?? [];
 }
