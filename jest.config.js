@@ -39,7 +39,7 @@ function createNativeProject(platform) {
     testMatch: ["**/*.test.jsx", "<rootDir>/app/device/*.test.js"],
     testEnvironment: "<rootDir>/dev/testing/CanvasKitEnvironment.js",
     testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
-    resolver: "react-native-worklets/jest/resolver.js",
+    resolver: "<rootDir>/dev/testing/resolveNativeModule.js",
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "@shopify/react-native-skia/jestSetup",

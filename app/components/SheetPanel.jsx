@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useBackHandler from "../hooks/useBackHandler";
+import { hideToast } from "../stores/showToast";
 import { durations, spacing } from "../theme";
 import AppText from "./AppText";
 import styles from "./SheetPanel.styles";
@@ -29,6 +30,8 @@ export default function SheetPanel({
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useBackHandler(true, onClose);
+  // An earlier toast would cover the sheet's rows.
+  useEffect(() => hideToast(), []);
   useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);
 
   const dragGesture = Gesture.Pan()

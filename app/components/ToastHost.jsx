@@ -7,8 +7,8 @@ import Button from "./Button";
 import Icon from "./Icon";
 import styles from "./ToastHost.styles";
 
-/** Height of the tallest bottom bar, which a toast must not cover. */
-const BOTTOM_BAR_HEIGHT = 84;
+/** Clears the tab bar and the floating button, so that Undo never lies on top of "+". */
+const BOTTOM_OFFSET = 144;
 
 const ICONS = { success: "checkmark-circle", danger: "alert-circle" };
 
@@ -46,7 +46,7 @@ export default function ToastHost() {
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_BAR_HEIGHT}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
 }

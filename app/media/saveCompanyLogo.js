@@ -1,28 +1,29 @@
-import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import { FilterMode, ImageFormat, MipmapMode, Skia } from "@shopify/react-native-skia";
 import { getAccountSettings, updateAccountSettings } from "../database/accountSettings";
 import { deleteAttachment } from "../database/attachments";
 import { documentColors } from "../theme";
+import { decodeImage, renderImage } from "./renderImage";
 import { saveAttachment } from "./saveAttachment";
 
 const MAX_LOGO_DIMENSION = 600;
 
 /** Returns the image as PNG bytes on white. JPEG has no alpha, and would turn transparency black. */
 function flattenImage(bytes) {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
-  if (!image) throw new Error("The logo is not a decodable image");
+  const image = decodeImage(bytes);
   const scale = Math.min(1, MAX_LOGO_DIMENSION / Math.max(image.width(), image.height()));
-  const surface = Skia.Surface.Make(
-    Math.ceil(image.width() * scale),
-    Math.ceil(image.height() * scale),
-  );
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(documentColors.paper));
-  canvas.scale(scale, scale);
-  canvas.drawImageCubic(image, 0, 0, 1 / 3, 1 / 3);
-  const pngBytes = surface.makeImageSnapshot().encodeToBytes(ImageFormat.PNG);
-  image.dispose();
-  surface.dispose();
-  return pngBytes;
+  const size = {
+    width: Math.ceil(image.width() * scale),
+    height: Math.ceil(image.height() * scale),
+  };
+  try {
+    return renderImage({ ...size, format: ImageFormat.PNG }, (canvas) => {
+      canvas.clear(Skia.Color(documentColors.paper));
+      canvas.scale(scale, scale);
+      canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+    });
+  } finally {
+    image.dispose();
+  }
 }
 
 /** Makes `attachmentId`, or null for none, the company logo, and deletes the previous one. */

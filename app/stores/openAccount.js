@@ -1,7 +1,13 @@
 import { openDatabase } from "../database/openDatabase";
+import { recoverExports } from "../export/exportFiles";
 import { createMediaStorage } from "../media/createMediaStorage";
 import { purgeExpiredRows } from "../media/purgeDeleted";
 import { completePendingCaptures } from "../media/saveCapture";
+
+async function removeStaleFiles({ database, mediaStorage, services }) {
+  recoverExports({ database, mediaStorage, services });
+  await purgeExpiredRows({ database, mediaStorage, fileSystem: services.fileSystem });
+}
 
 /** Opens an account's database and files, and finishes the work that a killed process left. */
 export async function openAccount(accountId, services) {
@@ -10,8 +16,8 @@ export async function openAccount(accountId, services) {
   const mediaStorage = createMediaStorage({ accountId, fileSystem, imageProcessor });
   await completePendingCaptures({ database, fileSystem, mediaStorage });
   // Not awaited: the first screen does not wait for file removal, and the next start retries it.
-  purgeExpiredRows({ database, fileSystem, mediaStorage }).catch((error) => {
-    console.warn("Purging expired rows failed", error);
+  removeStaleFiles({ database, mediaStorage, services }).catch((error) => {
+    console.warn("Removing stale files failed", error);
   });
   return { accountId, database, mediaStorage };
 }

@@ -18,3 +18,7 @@ export function showToast(message, { tone = "neutral", actionLabel, onAction } =
     props: { tone, actionLabel, onAction },
   });
 }
+
+export function hideToast() {
+  Toast.hide();
+}

@@ -20,7 +20,7 @@ test("description lists", async ({ openPhone }) => {
   await phone.tap(t("descriptions.editCopy"));
   await phone.saveScreenshot("descriptions/list");
   await phone.tap(t("descriptions.addEntries"));
-  await page.getByLabel(t("descriptions.linesLabel"), { exact: true }).fill("Seal\nFloor");
+  await page.getByRole("textbox").fill("Seal\nFloor");
   await phone.saveScreenshot("descriptions/add");
   await phone.tap(t("common.add"));
   await phone.tap(t("common.more"));

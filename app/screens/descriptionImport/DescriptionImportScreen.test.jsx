@@ -1,13 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { listDescriptionLists } from "../../database/descriptionLists";
 import { readWorkbook } from "../../export/workbookImport/readWorkbook";
 import DescriptionImportScreen from "./DescriptionImportScreen";
 
 jest.mock("../../export/workbookImport/readWorkbook", () => ({ readWorkbook: jest.fn() }));
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 function createSheet(name, texts) {
   return {

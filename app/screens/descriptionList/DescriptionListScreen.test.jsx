@@ -1,11 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { createDescriptionList, getDescriptionList } from "../../database/descriptionLists";
 import DescriptionListScreen from "./DescriptionListScreen";
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function renderList() {
   const account = await createTestAccount();

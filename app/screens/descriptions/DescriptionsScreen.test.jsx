@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import DescriptionsScreen from "./DescriptionsScreen";
 
@@ -13,6 +14,6 @@ test("a free account does not reach the Excel import", async () => {
     plan: "free",
     routeNames: ["DescriptionImport"],
   });
-  fireEvent.press(screen.getByRole("button", { name: "Import from Excel" }));
+  await pressButton("Import from Excel");
   expect(getCurrentRoute().name).toBe("Subject");
 });

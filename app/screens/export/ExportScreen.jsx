@@ -103,7 +103,7 @@ export default function ExportScreen({ navigation, route }) {
           )}
           <ListRow
             title={t("exporting.quality")}
-            value={t("exporting.qualityValue", {
+            subtitle={t("exporting.qualityValue", {
               quality: t(`exporting.qualities.${options.quality}`),
               size: formatByteSize(size.byteSize),
             })}
@@ -111,7 +111,8 @@ export default function ExportScreen({ navigation, route }) {
           />
           <ListRow
             title={t("exporting.company.title")}
-            value={companyName || t("exporting.company.notSet")}
+            subtitleLines={1}
+            subtitle={companyName || t("exporting.company.notSet")}
             onPress={() => navigation.navigate("CompanyProfile")}
           />
         </Card>

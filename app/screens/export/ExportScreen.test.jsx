@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { getAccountSettings } from "../../database/accountSettings";
 import { runExport } from "../../export/runExport";
@@ -17,9 +18,6 @@ const JOB = {
   createdAt: 0,
   shareLink: null,
 };
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function renderExport() {
   const account = await createTestAccount();

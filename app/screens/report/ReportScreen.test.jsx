@@ -1,14 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { insertDefect } from "../../database/defects";
 import { listItems } from "../../database/items";
 import { syncScopes } from "../../database/schema/syncTables";
 import ReportScreen from "./ReportScreen";
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function renderReport(items, prepareData = () => {}) {
   const account = await createTestAccount();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { CHAIR_REPORT } from "../../../dev/seed/sampleReports";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { getAccountSettings } from "../../database/accountSettings";
 import { listItems } from "../../database/items";
@@ -9,8 +10,6 @@ import { getReport, listReports, updateReport } from "../../database/reports";
 import { formatCalendarDate } from "../../i18n/createFormatters";
 import ReportFormScreen from "./ReportFormScreen";
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function renderForm(getParams = () => undefined) {

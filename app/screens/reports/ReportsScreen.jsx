@@ -3,19 +3,17 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import Banner from "../../components/Banner";
 import EmptyState from "../../components/EmptyState";
-import Icon from "../../components/Icon";
+import FloatingButton from "../../components/FloatingButton";
 import IconButton from "../../components/IconButton";
 import RestoreOffer from "../../components/RestoreOffer";
 import Screen from "../../components/Screen";
 import SearchField from "../../components/SearchField";
 import TabHeader from "../../components/TabHeader";
-import Touchable from "../../components/Touchable";
 import { listReports } from "../../database/reports";
 import { reports } from "../../database/schema/reportTables";
 import useIsOnline from "../../hooks/useIsOnline";
 import useLiveQuery from "../../hooks/useLiveQuery";
 import usePlanGate from "../../hooks/usePlanGate";
-import { colors } from "../../theme";
 import ReportCard from "./ReportCard";
 import styles from "./ReportsScreen.styles";
 
@@ -73,13 +71,7 @@ export default function ReportsScreen({ navigation }) {
             maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
             contentContainerStyle={styles.list}
           />
-          <Touchable
-            accessibilityLabel={t("reports.newReport")}
-            onPress={openNewReport}
-            style={styles.newButton}
-          >
-            <Icon name="add" size={30} color={colors.onAccent} />
-          </Touchable>
+          <FloatingButton label={t("reports.newReport")} onPress={openNewReport} />
         </>
       ) : (
         <ScrollView contentContainerStyle={styles.empty}>
