@@ -24,14 +24,14 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
   api.interceptors.response.use(undefined, (axiosError) => {
     const error = convertAxiosError(axiosError);
     const isCurrentToken = axiosError.config?.headers.Authorization === `Bearer ${getToken()}`;
-    if (error.status === 401 && isCurrentToken) onUnauthorized?.(error);
+    // A 401 without a code of ours comes from a proxy or a Wi-Fi login page.
+    const isRevocation = error.status === 401 && error.code !== "server_error";
+    if (isRevocation && isCurrentToken) onUnauthorized?.(error);
     throw error;
   });
 
   return api;
 }
-
-export default createApiClient;
 
 function convertAxiosError(axiosError) {
   const { response, message } = axiosError;
