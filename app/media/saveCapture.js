@@ -10,11 +10,14 @@ import { getOriginalPath } from "./createMediaStorage";
 /** Space that capture leaves free, so that the database can still commit. */
 export const RESERVED_FREE_BYTES = 20e6;
 
+export function isDiskFull(fileSystem) {
+  return fileSystem.getFreeBytes() <= RESERVED_FREE_BYTES;
+}
+
 /** Throws a CaptureError "diskFull" when only the reserve is free. */
 export function assertFreeSpace(fileSystem, cause) {
-  const freeBytes = fileSystem.getFreeBytes();
-  if (freeBytes <= RESERVED_FREE_BYTES) {
-    throw new CaptureError("diskFull", `Only ${freeBytes} bytes are free`, { cause });
+  if (isDiskFull(fileSystem)) {
+    throw new CaptureError("diskFull", `At most ${RESERVED_FREE_BYTES} bytes are free`, { cause });
   }
 }
 

@@ -12,7 +12,8 @@ const SAVE_TIMEOUT_MS = 20_000;
 /** Presses the topmost control with this accessibility label, or else this text. */
 export async function press(name) {
   const control = screen.queryAllByLabelText(name).at(-1) ?? screen.getByText(name);
-  await act(async () => fireEvent.press(control));
+  fireEvent.press(control);
+  await act(async () => {});
 }
 
 /**

@@ -55,6 +55,7 @@ describe("choosing what to shoot", () => {
     await renderCaptureScreen({ report: PLANNED_REPORT });
     await press("Camera options");
     await press("Tiếng Việt");
+    await press("Close");
 
     expect(screen.getByLabelText("Next file: Carton_Mặt trước_01.jpg")).toBeTruthy();
   });
@@ -108,7 +109,7 @@ describe("faults", () => {
           `${index < 10 ? "Carton" : "Chair"}_${description}_0${Math.floor((index % 10) / 2) + 1}`,
       ),
     );
-  }, 120_000);
+  });
 
   test("a shot that never settles times out, and the next one works", async () => {
     const { switches, shoot, t } = await renderCaptureScreen({

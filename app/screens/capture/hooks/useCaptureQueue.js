@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import useAccountContext from "../../../hooks/useAccountContext";
 import useFormatters from "../../../hooks/useFormatters";
 import useServices from "../../../hooks/useServices";
-import { assertFreeSpace, saveCapture } from "../../../media/saveCapture";
+import { assertFreeSpace, isDiskFull, saveCapture } from "../../../media/saveCapture";
 import { createTaskQueue } from "../../../utils/createTaskQueue";
 
 const LOW_SPACE_BYTES = 500e6;
@@ -35,9 +35,11 @@ export default function useCaptureQueue({ showNotice, onLeave }) {
 
   function reportFailure(error) {
     failureCount.current += 1;
-    const isExplained = EXPLAINED_ERROR_CODES.includes(error.code);
+    // The camera's own write can fail too, with an error that does not name the cause.
+    const code = isDiskFull(fileSystem) ? "diskFull" : error.code;
+    const isExplained = EXPLAINED_ERROR_CODES.includes(code);
     if (!isExplained) console.warn("Capture failed", error);
-    showNotice(t(`capture.errors.${isExplained ? error.code : "unknown"}`), {
+    showNotice(t(`capture.errors.${isExplained ? code : "unknown"}`), {
       tone: "danger",
       isPersistent: true,
     });

@@ -29,7 +29,8 @@ const findButton = (name) => screen.findByRole("button", { name }, READ_OPTIONS)
 
 async function press(name) {
   const button = await findButton(name);
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(button);
+  await act(async () => {});
 }
 
 afterEach(() => jest.restoreAllMocks());
