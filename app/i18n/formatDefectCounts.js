@@ -1,11 +1,10 @@
-import { DEFECT_CLASSES } from "../domain/aql";
 import { joinDetails } from "../utils/text";
 
-/** Returns "0 Critical · 2 Major · 5 Minor" in the language of `t`. */
+/** Returns "0 Critical · 2 Major · 5 Minor" in the language of `t`, in the key order of `counts`. */
 export function formatDefectCounts(t, counts) {
   return joinDetails(
-    ...DEFECT_CLASSES.map((defectClass) =>
-      t(`defects.classCount.${defectClass}`, { total: counts[defectClass] }),
+    ...Object.entries(counts).map(([defectClass, total]) =>
+      t(`defects.classCount.${defectClass}`, { total }),
     ),
   );
 }

@@ -131,10 +131,37 @@ test("photo report", async ({ openPhone }) => {
   await phone.saveScreenshot("result/defect-new");
 });
 
+test("marking photos", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  const { t } = phone;
+  await phone.openReport(REPORT.title);
+  await phone.getText("Carton").click();
+  await phone.tap("Carton_Front view_01");
+  await phone.tap(t("gallery.defect"));
+  await phone.saveScreenshot("result/mark-new");
+  await phone.page.getByRole("radio", { name: t("defects.mark.existingDefect") }).click();
+  await phone.saveScreenshot("result/mark-existing");
+});
+
+test("read-only copy", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  const { t } = phone;
+  await phone.queryDatabase(
+    "insert into sync_scopes (id, kind, role) select id, 'report', 'formerMember' from reports",
+  );
+  await openResult(phone, REPORT.title);
+  await phone.saveScreenshot("result/read-only");
+  await getRow(phone, t("result.sampling")).click();
+  await phone.saveScreenshot("result/read-only-aql");
+  await phone.tap(t("common.back"));
+  await getRow(phone, "Gross weight").click();
+  await phone.saveScreenshot("result/read-only-item");
+});
+
 test("search", async ({ openPhone }) => {
   const phone = await openPhone({ reports: [REPORT, MUG_REPORT] });
   const placeholder = phone.t("search.placeholder");
-  await phone.tap(placeholder);
+  await phone.tap(phone.t("reports.search"));
   await phone.saveScreenshot("search/prompt");
   await getInput(phone, placeholder).fill("chair");
   await phone.saveScreenshot("search/results");

@@ -21,7 +21,7 @@ export async function openResult(phone, reportTitle) {
 
 /** Draws a zigzag on the open signature sheet. */
 export async function drawSignature(phone) {
-  const pad = phone.page.getByRole("dialog").getByLabel(phone.t("editor.signature.label"));
+  const pad = phone.page.getByRole("dialog").getByRole("img");
   await pad.hover();
   const { x, y, width, height } = await pad.boundingBox();
   await phone.page.mouse.move(x + width * 0.15, y + height * 0.7);

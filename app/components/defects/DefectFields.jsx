@@ -14,12 +14,15 @@ import SegmentedControl from "../SegmentedControl";
 import SwitchRow from "../SwitchRow";
 import TextField from "../TextField";
 
-/** Returns the report's built-in defect descriptions in which `text` occurs, in either language. */
+/**
+ * Returns the report's built-in defect descriptions in which `text` occurs, in either language.
+ * Once `text` is one of them, it returns all, so that another can be picked.
+ */
 function listMatchingSuggestions(report, text) {
+  const entries = getSuggestionSet(report.industry).groups.defects;
+  if (entries.some((entry) => entry[report.language] === text)) return entries;
   const searchText = createSearchText(text);
-  return getSuggestionSet(report.industry).groups.defects.filter((entry) =>
-    createSearchText(entry.en, entry.vi).includes(searchText),
-  );
+  return entries.filter((entry) => createSearchText(entry.en, entry.vi).includes(searchText));
 }
 
 /** The inputs of a defect. `form` comes from useDefectForm; `children` go before the quantity. */

@@ -33,7 +33,12 @@ export default function DefectSheet({ reportId, defect, onNavigate, onClose }) {
   const form = useDefectForm(defect);
   const reportItems = useLiveQuery(listItems, [reportId], [items, photos, defects]);
   const defectPhotos = useLiveQuery(listDefectPhotos, [defect.id ?? ""], [photos]);
-  const itemChoices = [{ id: null, name: t("defects.form.noItem") }, ...reportItems];
+  // The defect's own item comes first, where it is visible without scrolling.
+  const itemChoices = [
+    ...reportItems.filter((item) => item.id === defect.itemId),
+    { id: null, name: t("defects.form.noItem") },
+    ...reportItems.filter((item) => item.id !== defect.itemId),
+  ];
 
   /** Stores the form and closes the sheet. Resolves to false if the sheet stays open. */
   async function saveAndClose() {

@@ -69,7 +69,11 @@ export default function ReportAqlScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={t("aql.title")} subtitle={report.title} right={<AqlHelpButton />} />
+        <ScreenHeader
+          title={t("aql.title")}
+          subtitle={t("aql.standard")}
+          right={<AqlHelpButton />}
+        />
       }
       footer={isReadOnly ? null : footer}
     >

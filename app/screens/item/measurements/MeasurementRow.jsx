@@ -22,9 +22,9 @@ export default function MeasurementRow({ series, onPress }) {
   const outSamples = samples.filter((sample) => sample.isWithinTolerance === false);
   const isComplete = measuredSamples.length === samples.length;
   const hasFailure = outSamples.length > 0;
-  const appearance = getToleranceAppearance(
-    (outSamples[0] ?? (isComplete ? samples[0] : null))?.isWithinTolerance ?? null,
-  );
+  // A series passes only once every sample is measured, and fails with its first failure.
+  const decidingSample = outSamples[0] ?? (isComplete ? samples[0] : null);
+  const appearance = decidingSample && getToleranceAppearance(decidingSample.isWithinTolerance);
 
   function formatSample({ value, deviation, isWithinTolerance }, sampleUnit) {
     const text = formatMeasurementValue(value, language, sampleUnit);
