@@ -33,6 +33,7 @@ export default function useDragDraft({ testId, isEnabled, createDraft, updateDra
     storeDraft(null);
   }
 
+  /* eslint-disable react-hooks/refs -- the builder stores the handlers and does not call them */
   const gesture = Gesture.Pan()
     .withTestId(testId)
     .enabled(isEnabled)
@@ -42,6 +43,7 @@ export default function useDragDraft({ testId, isEnabled, createDraft, updateDra
     .onBegin(handleBegin)
     .onUpdate(handleUpdate)
     .onFinalize(handleFinalize);
+  /* eslint-enable react-hooks/refs */
 
   return { gesture, draft };
 }
