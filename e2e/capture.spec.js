@@ -13,7 +13,6 @@ test("acceptance 1: two shots of a description are numbered in the gallery", asy
   await page.getByRole("textbox", { name: "Title" }).fill("Lot A");
   await phone.tap("Create report");
   await phone.tap("Take photos");
-  await phone.tap("Add item");
   await page.getByRole("textbox", { name: "Item name" }).fill("Carton");
   await phone.tap("Add");
 

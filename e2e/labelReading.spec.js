@@ -10,7 +10,7 @@ test("acceptance 12: the PO read from a label is copied to the report", async ({
 
   await phone.tap("PO 4512");
   await phone.tap("Use as report PO");
-  await expect(phone.getButton("Matches report PO")).toBeVisible();
+  await expect(phone.getText("Matches report PO")).toBeVisible();
   await phone.restart();
 
   await expect(phone.getText("PO 4512")).toBeVisible();

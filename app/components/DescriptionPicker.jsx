@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList } from "react-native";
+import { SectionList, View } from "react-native";
 import { addTypedDescription } from "../database/descriptionLists";
 import { filterPickerSections, listPickerSections } from "../domain/descriptionChoices";
 import { getTranslationHint } from "../domain/suggestionSets";
@@ -54,15 +54,6 @@ export default function DescriptionPicker({ reportId, group, title, onSelect, on
       title={title ?? t("capture.picker.title")}
       isScrollable={false}
       onClose={onClose}
-      footer={
-        isNewText && (
-          <Button
-            icon="add"
-            label={t("capture.picker.useTyped", { text: typedText })}
-            onPress={submitTypedText}
-          />
-        )
-      }
     >
       <SearchField
         value={query}
@@ -72,38 +63,46 @@ export default function DescriptionPicker({ reportId, group, title, onSelect, on
         returnKeyType="done"
       />
       {textError ? <Banner tone="danger" message={textError} /> : null}
-      <SectionList
-        style={styles.list}
-        sections={sections.map(({ id, name, choices }) => ({ key: id, name, data: choices }))}
-        keyExtractor={(choice) => choice.comparisonKey}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section }) => (
-          <AppText
-            variant="sectionLabel"
-            accessibilityRole="header"
-            isMuted
-            style={styles.sectionTitle}
-          >
-            {section.name ?? t(`capture.groups.${section.key}`)}
-          </AppText>
-        )}
-        renderItem={({ item: { description } }) => (
-          <ListRow
-            title={description}
-            value={getTranslationHint(description, i18n.language)}
-            accessibilityLabel={description}
-            hasChevron={false}
-            onPress={() => selectDescription(description)}
+      <View style={styles.results}>
+        <SectionList
+          sections={sections.map(({ id, name, choices }) => ({ key: id, name, data: choices }))}
+          keyExtractor={(choice) => choice.comparisonKey}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) => (
+            <AppText
+              variant="sectionLabel"
+              accessibilityRole="header"
+              isMuted
+              style={styles.sectionTitle}
+            >
+              {section.name ?? t(`capture.groups.${section.key}`)}
+            </AppText>
+          )}
+          renderItem={({ item: { description } }) => (
+            <ListRow
+              title={description}
+              value={getTranslationHint(description, i18n.language)}
+              accessibilityLabel={description}
+              hasChevron={false}
+              onPress={() => selectDescription(description)}
+            />
+          )}
+          ListEmptyComponent={
+            <AppText isMuted isCentered style={styles.empty}>
+              {t("capture.picker.noMatches")}
+            </AppText>
+          }
+        />
+        {isNewText && (
+          <Button
+            icon="add"
+            label={t("capture.picker.useTyped", { text: typedText })}
+            onPress={submitTypedText}
           />
         )}
-        ListEmptyComponent={
-          <AppText isMuted isCentered style={styles.empty}>
-            {t("capture.picker.noMatches")}
-          </AppText>
-        }
-      />
+      </View>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import { spacing } from "../theme";
 
 export default StyleSheet.create({
   // A fixed height keeps the search field still while the results change.
-  list: { height: 420, flexShrink: 1 },
+  results: { height: 420, flexShrink: 1, gap: spacing.sm },
   sectionTitle: { paddingHorizontal: 14, paddingTop: spacing.md, paddingBottom: spacing.xs },
   empty: { padding: spacing.xxl },
 });

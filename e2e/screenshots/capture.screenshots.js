@@ -90,22 +90,13 @@ test("video", async ({ openPhone }) => {
 });
 
 test("blocked states", async ({ openPhone }) => {
-  const phone = await openPhone({
-    reports: [{ title: "Lot A" }],
-    switches: { cameraPermission: "denied" },
-  });
-  await openCamera(phone, "Lot A");
+  const phone = await openSeededCamera(openPhone, { cameraPermission: "denied" });
   await phone.saveScreenshot("capture/denied");
 
-  for (const [name, hasCameraMountError] of [
-    ["unavailable", true],
-    ["no-items", false],
-  ]) {
-    await phone.tap(phone.t("common.close"));
-    await phone.setSwitches({ cameraPermission: "granted", hasCameraMountError });
-    await phone.tap(phone.t("common.takePhotos"));
-    await phone.saveScreenshot(`capture/${name}`);
-  }
+  await phone.tap(phone.t("common.close"));
+  await phone.setSwitches({ cameraPermission: "granted", hasCameraMountError: true });
+  await phone.tap(phone.t("common.takePhotos"));
+  await phone.saveScreenshot("capture/unavailable");
 });
 
 test("label reading", async ({ openPhone }) => {

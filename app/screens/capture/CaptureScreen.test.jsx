@@ -118,6 +118,7 @@ describe("faults", () => {
     jest.useFakeTimers();
     await press("Take photo");
     await act(() => jest.advanceTimersByTimeAsync(CAMERA_TIMEOUT_MS));
+    await act(() => jest.runOnlyPendingTimersAsync());
     jest.useRealTimers();
     expect(screen.getByText(t("capture.errors.timeout"))).toBeTruthy();
 

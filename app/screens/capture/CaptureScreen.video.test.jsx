@@ -12,11 +12,16 @@ async function setAppState(state) {
   });
 }
 
+async function startRecording(buttonName) {
+  await press(buttonName);
+  await screen.findByLabelText("Stop and save video", {}, { timeout: 20_000 });
+}
+
 afterEach(() => setAppState("active"));
 
 test("a video is named by the photo rule, as .mp4", async () => {
   const { waitForPhotos } = await renderCaptureScreen();
-  await press("Record video");
+  await startRecording("Record video");
   await press("Stop recording");
 
   expect((await waitForPhotos(1)).map(getPhotoFileName)).toEqual(["Carton_Front view_01.mp4"]);
@@ -27,7 +32,7 @@ test("the microphone is requested at the first recording, not on entering video 
   await press("Video");
   expect(switches.calls).toEqual([]);
 
-  await press("Start recording");
+  await startRecording("Start recording");
   await press("Stop and save video");
   await waitForPhotos(1);
   expect(switches.calls).toEqual([
@@ -40,7 +45,7 @@ test("the microphone is not requested while sound is off", async () => {
   const { switches, waitForPhotos } = await renderCaptureScreen();
   await press("Video");
   await press("Record sound");
-  await press("Start recording");
+  await startRecording("Start recording");
   await press("Stop and save video");
   await waitForPhotos(1);
 
@@ -51,7 +56,7 @@ test("a denied microphone records silently and says so", async () => {
   const { switches, waitForPhotos, t } = await renderCaptureScreen({
     switches: { microphonePermission: "denied" },
   });
-  await press("Record video");
+  await startRecording("Record video");
   expect(screen.getByText(t("capture.notices.microphoneDenied"))).toBeTruthy();
 
   await press("Stop and save video");
@@ -61,7 +66,7 @@ test("a denied microphone records silently and says so", async () => {
 
 test("closing the screen stops the recording and saves it first", async () => {
   const { waitForPhotos, getCurrentRoute } = await renderCaptureScreen();
-  await press("Record video");
+  await startRecording("Record video");
   await press("Close");
 
   expect(await waitForPhotos(1)).toMatchObject([{ kind: "video" }]);
@@ -70,7 +75,7 @@ test("closing the screen stops the recording and saves it first", async () => {
 
 test("the screen stays open when the video cannot be saved on closing", async () => {
   const { switches, getCurrentRoute, t } = await renderCaptureScreen();
-  await press("Record video");
+  await startRecording("Record video");
   act(() => switches.setState({ freeBytes: 1000 }));
   await press("Close");
 
@@ -86,7 +91,7 @@ test("leaving the app stops the recording and saves it before the camera unmount
     cameraCounts.push(screen.queryAllByTestId("camera").length);
     return move(...parameters);
   };
-  await press("Record video");
+  await startRecording("Record video");
   await setAppState("background");
   await waitForPhotos(1);
 

@@ -120,7 +120,6 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
           <ItemButton
             item={item}
             progress={selection.progress}
-            disabled={isCameraLocked}
             onPress={() => setOpenSheet("item")}
           />
         }

@@ -8,6 +8,7 @@ import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
 import Sheet from "../../../components/Sheet";
 import { listLabelValues } from "../../../domain/labelFindings";
+import LabelAction from "./LabelAction";
 import styles from "./LabelResults.styles";
 import useLabelActions from "./useLabelActions";
 
@@ -29,15 +30,6 @@ export default function LabelResults({ reportId, reading, isReadOnly, onClose })
     if (await Clipboard.setStringAsync(textToCopy)) setCopiedText(textToCopy);
   }
 
-  function getActionProps({ target, isDone, run }) {
-    return {
-      label: t(`label.${isDone ? "done" : "actions"}.${target}`),
-      icon: isDone ? "checkmark" : undefined,
-      disabled: isDone,
-      onPress: run,
-    };
-  }
-
   return (
     <Sheet
       visible
@@ -53,13 +45,7 @@ export default function LabelResults({ reportId, reading, isReadOnly, onClose })
             onPress={copyText}
             style={mainAction ? styles.copyButton : styles.mainButton}
           />
-          {mainAction ? (
-            <Button
-              variant={mainAction.isDone ? "secondary" : "primary"}
-              {...getActionProps(mainAction)}
-              style={styles.mainButton}
-            />
-          ) : null}
+          {mainAction ? <LabelAction action={mainAction} style={styles.mainButton} /> : null}
         </View>
       }
     >
@@ -85,7 +71,7 @@ export default function LabelResults({ reportId, reading, isReadOnly, onClose })
               disabled={!reading.text}
               onPress={() => setIsTextShown(!isTextShown)}
             />
-            {secondAction ? <Button variant="link" {...getActionProps(secondAction)} /> : null}
+            {secondAction ? <LabelAction action={secondAction} variant="link" /> : null}
           </View>
         </View>
       )}

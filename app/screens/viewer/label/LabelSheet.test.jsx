@@ -86,7 +86,7 @@ test("appends a carton to the opened cartons once", async () => {
   await press("Add to opened cartons");
 
   expect(readReport().openedCartons).toBe("3, 120, 12");
-  expect(await findButton("In opened cartons")).toBeDisabled();
+  expect(screen.queryByRole("button", { name: "Add to opened cartons" })).toBeNull();
 });
 
 test("appends a remark in the report's language", async () => {
