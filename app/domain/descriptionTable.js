@@ -60,14 +60,13 @@ export function countHeaderRows(rows) {
   return Math.max(titleRowCount, headerIndex + 1);
 }
 
-function isNumberingColumn({ header, entries }) {
-  const numberCount = entries.filter((entry) => SERIAL_NUMBER.test(entry)).length;
-  return NUMBER_HEADER.test(createSearchText(header)) || numberCount >= entries.length * 0.8;
+function isNumberColumn({ entries }) {
+  return entries.filter((entry) => SERIAL_NUMBER.test(entry)).length >= entries.length * 0.8;
 }
 
 /**
  * Returns the columns below `headerRowCount` rows, each `{ column, header, entries, tooLongCount }`,
- * with the likeliest first. A numbering column is left out unless it is the only one.
+ * with the likeliest first. A column of numbers is left out unless there is no column of text.
  */
 export function listEntryColumns(rows, headerRowCount) {
   const headerCells = rows[headerRowCount - 1]?.cells ?? [];
@@ -83,16 +82,25 @@ export function listEntryColumns(rows, headerRowCount) {
     }
   }
 
-  const columns = [...textsByColumn].map(([column, texts]) => ({
-    column,
-    header: headerCells.find((cell) => cell.column === column)?.text ?? "",
-    entries: texts.filter((text) => !isEntryTooLong(text)),
-    tooLongCount: texts.filter(isEntryTooLong).length,
-  }));
-  const textColumns = columns.filter((column) => !isNumberingColumn(column));
+  const columns = [...textsByColumn]
+    .map(([column, texts]) => ({
+      column,
+      header: headerCells.find((cell) => cell.column === column)?.text ?? "",
+      entries: texts.filter((text) => !isEntryTooLong(text)),
+      tooLongCount: texts.filter(isEntryTooLong).length,
+    }))
+    .filter(({ header }) => !NUMBER_HEADER.test(createSearchText(header)));
+  const textColumns = columns.filter((column) => !isNumberColumn(column));
   const getRank = ({ header, entries }) =>
     DESCRIPTION_HEADER.test(createSearchText(header)) ? Infinity : new Set(entries).size;
   return (textColumns.length > 0 ? textColumns : columns).sort(
     (first, second) => getRank(second) - getRank(first) || first.column - second.column,
+  );
+}
+
+/** Returns the sheet with the most rows, since a cover or a notes sheet often comes first. */
+export function findLongestSheet(sheets) {
+  return sheets.reduce((longest, sheet) =>
+    sheet.rows.length > longest.rows.length ? sheet : longest,
   );
 }

@@ -2,7 +2,7 @@ import ExcelJS from "exceljs/dist/exceljs.bare.min.js";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createTestServices } from "../../../dev/testing/createTestServices";
 import { readSamplePhoto } from "../../../dev/testing/nodeFiles";
-import { countHeaderRows, listEntryColumns } from "../../domain/descriptionTable";
+import { countHeaderRows, findLongestSheet, listEntryColumns } from "../../domain/descriptionTable";
 import { readWorkbook } from "./readWorkbook";
 
 const ENTRIES = ["Front view", "Side view", "Trầy xước"];
@@ -26,7 +26,7 @@ async function readSheets(bytes) {
 }
 
 async function readColumns(bytes) {
-  const [{ rows }] = await readSheets(bytes);
+  const { rows } = findLongestSheet(await readSheets(bytes));
   return listEntryColumns(rows, countHeaderRows(rows));
 }
 
@@ -133,6 +133,15 @@ test("each text column is offered under its header", async () => {
 test("a cell over the description limit is counted and left out", async () => {
   const [column] = await readColumns(await createWorkbook([...ENTRY_ROWS, ["x".repeat(81)]]));
   expect(column).toMatchObject({ entries: ENTRIES, tooLongCount: 1 });
+});
+
+test("a short cover sheet is passed over", async () => {
+  const addList = (_, workbook) => workbook.addWorksheet("Shots").addRows(ENTRY_ROWS);
+  expect(await readEntries([["Exported on Monday"]], addList)).toEqual(ENTRIES);
+});
+
+test("row numbers without descriptions give no column", async () => {
+  expect(await readColumns(await createWorkbook([["No.", "Description"], [1], [2]]))).toEqual([]);
 });
 
 test("hidden and empty sheets are not offered", async () => {

@@ -23,7 +23,7 @@ async function pickFile() {
 
 test("the chosen sheet becomes a list named after the file", async () => {
   readWorkbook.mockResolvedValueOnce([
-    createSheet("Views", ["Top view"]),
+    createSheet("Views", ["Top view", "Side view", "Label"]),
     createSheet("Faults", ["Dent", "Stain"]),
   ]);
   const { database } = await pickFile();

@@ -1,11 +1,11 @@
 import { useMemo, useState } from "react";
-import { countHeaderRows, listEntryColumns } from "../../domain/descriptionTable";
+import { countHeaderRows, findLongestSheet, listEntryColumns } from "../../domain/descriptionTable";
 
 const NO_COLUMN = { entries: [], tooLongCount: 0 };
 
 /** The chosen sheet, header rows and column. Each defaults to the likeliest one. */
 export default function useEntrySelection(sheets) {
-  const [choice, setChoice] = useState({ sheet: sheets[0] });
+  const [choice, setChoice] = useState({ sheet: findLongestSheet(sheets) });
   const { sheet } = choice;
   const headerRowCount = choice.headerRowCount ?? countHeaderRows(sheet.rows);
   const columns = useMemo(
