@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, isNull, max, ne } from "drizzle-orm";
+import { and, count, eq, getTableColumns, isNull, max, ne } from "drizzle-orm";
 import { createUniqueName } from "../domain/fileNames";
 import { getNextPosition, getPositionChanges } from "../domain/ordering";
 import { formatPhotoName } from "../domain/photoNaming";
@@ -40,7 +40,11 @@ export function listItemPhotos(database, itemId, { limit = -1 } = {}) {
     .all();
 }
 
-function selectReportPhotos(database, reportId, columns) {
+/**
+ * Returns a report's photos and videos by item, then by position. `defectClass` is null unless the
+ * photo belongs to a non-deleted defect. Fewer `columns` make a large report faster to read.
+ */
+export function listReportPhotos(database, reportId, columns = getTableColumns(photos)) {
   return database.orm
     .select({ ...columns, defectClass: defects.defectClass })
     .from(photos)
@@ -51,27 +55,9 @@ function selectReportPhotos(database, reportId, columns) {
     .all();
 }
 
-/**
- * Returns a report's photos and videos by item, then by position. `defectClass` is null unless the
- * photo belongs to a non-deleted defect.
- */
-export function listReportPhotos(database, reportId) {
-  return selectReportPhotos(database, reportId, getTableColumns(photos));
-}
-
 /** Like `listReportPhotos`, with only the columns that a thumbnail and its badges read. */
 export function listGalleryPhotos(database, reportId) {
-  return selectReportPhotos(database, reportId, GALLERY_COLUMNS);
-}
-
-export function getLatestPhoto(database, reportId) {
-  return database.orm
-    .select()
-    .from(photos)
-    .where(and(eq(photos.reportId, reportId), isLivePhoto))
-    .orderBy(desc(photos.createdAt), desc(photos.position))
-    .limit(1)
-    .get();
+  return listReportPhotos(database, reportId, GALLERY_COLUMNS);
 }
 
 export function countReportPhotos(database, reportId) {
