@@ -1,5 +1,6 @@
 import { and, asc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import { ZERO_COUNTS } from "../domain/aql";
+import { getDefectDescription } from "../domain/defectDescription";
 import { deleteRow, getRow, insertRow, restoreRow, updateRow } from "./applyLocalChange";
 import { defects, items, photos } from "./schema/reportTables";
 
@@ -77,14 +78,14 @@ export function restoreDefect(database, defectId) {
   return restoreRow(database, "defect", defectId);
 }
 
-/** A defect without an item or a description, such as a tally, takes the first photo's. */
+/** A defect without an item or a description, such as a tally, takes them from the first photo. */
 export function attachPhotos(database, defectId, photoIds) {
   database.runTransaction(() => {
     const [firstPhoto] = photoIds.map((id) => updateRow(database, "photo", id, { defectId }));
     const { itemId, description } = getDefect(database, defectId);
     updateDefect(database, defectId, {
       itemId: itemId ?? firstPhoto.itemId,
-      description: description || firstPhoto.description,
+      description: description || getDefectDescription(firstPhoto),
     });
   });
 }

@@ -38,28 +38,37 @@ export default function DefectClassRow({
     onChangeAql(value);
   }
 
+  const planSummary = (
+    <>
+      <View style={styles.heading}>
+        <DefectClassBadge defectClass={defectClass} />
+        <View style={styles.choice}>
+          <AppText variant="control">{aqlLabel}</AppText>
+          {!isReadOnly && <Icon name="chevron-down" size={14} color={colors.textMuted} />}
+        </View>
+      </View>
+      {limits ? (
+        <AppText variant="secondary" isMuted isTabular>
+          {limits}
+        </AppText>
+      ) : null}
+    </>
+  );
+
   return (
     <View style={styles.row}>
-      <Touchable
-        accessibilityLabel={joinDetails(name, aqlLabel, limits)}
-        accessibilityHint={t("aql.chooseAql", { name })}
-        disabled={isReadOnly}
-        onPress={() => setIsChoosing(true)}
-        style={styles.plan}
-      >
-        <View style={styles.heading}>
-          <DefectClassBadge defectClass={defectClass} />
-          <View style={styles.choice}>
-            <AppText variant="control">{aqlLabel}</AppText>
-            <Icon name="chevron-down" size={14} color={colors.textMuted} />
-          </View>
-        </View>
-        {limits ? (
-          <AppText variant="secondary" isMuted isTabular>
-            {limits}
-          </AppText>
-        ) : null}
-      </Touchable>
+      {isReadOnly ? (
+        <View style={styles.plan}>{planSummary}</View>
+      ) : (
+        <Touchable
+          accessibilityLabel={joinDetails(name, aqlLabel, limits)}
+          accessibilityHint={t("aql.chooseAql", { name })}
+          onPress={() => setIsChoosing(true)}
+          style={styles.plan}
+        >
+          {planSummary}
+        </Touchable>
+      )}
       <Stepper
         label={name}
         valueColor={plan?.verdict === "fail" ? colors.danger : undefined}

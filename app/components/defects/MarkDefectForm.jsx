@@ -8,7 +8,7 @@ import {
 } from "../../database/defects";
 import { getPhoto } from "../../database/photos";
 import { defects, items, photos } from "../../database/schema/reportTables";
-import { findSuggestion } from "../../domain/suggestionSets";
+import { getDefectDescription } from "../../domain/defectDescription";
 import useDefectForm from "../../hooks/useDefectForm";
 import useFindingsGuard from "../../hooks/useFindingsGuard";
 import useLiveQuery from "../../hooks/useLiveQuery";
@@ -45,9 +45,11 @@ export default function MarkDefectForm({ reportId, photoIds, onSaved, onClose })
   const hasAttachedDefect = choices.some(isAttached);
   const [mode, setMode] = useState(hasAttachedDefect ? "existing" : "new");
 
-  const [{ itemId, description }] = selectedPhotos;
-  const isDefectDescription = findSuggestion(description)?.group === "defects";
-  const form = useDefectForm({ itemId, description: isDefectDescription ? description : "" });
+  const [firstPhoto] = selectedPhotos;
+  const form = useDefectForm({
+    itemId: firstPhoto.itemId,
+    description: getDefectDescription(firstPhoto),
+  });
 
   function saveAndClose(messageKey, write, ...parameters) {
     if (!runWrite(write, ...parameters, photoIds)) return;
