@@ -9,7 +9,6 @@ test("acceptance 1: two shots of a description are numbered in the gallery", asy
   const phone = await openPhone();
   const { page } = phone;
   await phone.tap("New report");
-  await phone.getText("Blank report").click();
   await page.getByRole("textbox", { name: "Title" }).fill("Lot A");
   await phone.tap("Create report");
   await phone.tap("Take photos");

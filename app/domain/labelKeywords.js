@@ -29,9 +29,9 @@ const PHRASES_BY_FIELD = {
   cartonNumber: splitPhrases(`${CARTON_WORDS}, c no, c/n, c/t, crtn, so thung, so kien, stt thung`),
   color: [
     ...splitPhrases("color, colour, colors, colours, colorway, colourway, col, clr, shade"),
-    ...splitPhrases("mau, mau sac, ma mau"),
+    ...splitPhrases("mau, mau sac, ma mau, mau vai, mau son"),
   ],
-  size: splitPhrases("size, sizes, sz, co, co so, kich co, kich thuoc"),
+  size: splitPhrases("size, sizes, sz, co, co so, co ao, co giay, kich co, kich thuoc"),
   [OTHER_FIELD]: [
     ...splitPhrases(`style, item, article, art, model, sku, ref, upc, ean, sscc, barcode, lot,
       batch, description, desc, product, material, fabric, brand, season, dept, department, vendor,
@@ -64,7 +64,7 @@ const PHRASES_BY_FIELD = {
 };
 
 /** Characters that OCR confuses with a keyword's letters. */
-const LOOKALIKES = { o: "o0q", i: "il1!", l: "li1", s: "s5", z: "z2", b: "b8", u: "uv" };
+const LOOKALIKES = { o: "o0q", i: "il1!", l: "li1", s: "s5", z: "z2", b: "b8", u: "uv", e: "ef" };
 const LETTER_GAP = "[.'’]?";
 const WORD_GAP = "[ .,'’/]{0,3}";
 const SUFFIX_WORDS = "number|num|nbr|nr|n[o0°º]s?|s[o06]|id|seq|name|code|desc|range";
@@ -84,13 +84,19 @@ function createPhrasePattern(phrase) {
   return `${words.join(WORD_GAP)}${OPTIONAL_SUFFIX}(?![a-z])(?!(?<=\\d)\\d)`;
 }
 
-const KEYWORD_RULES = [
-  // Any word before a colon names a field, even an unknown one.
-  { field: OTHER_FIELD, pattern: /[a-z]{3,}(?=\.? ?:)/y },
-  ...Object.entries(PHRASES_BY_FIELD).flatMap(([field, phrases]) =>
-    phrases.map((phrase) => ({ field, pattern: new RegExp(createPhrasePattern(phrase), "y") })),
-  ),
-];
+let keywordRules = null;
+
+/** Compiles the several hundred patterns at the first label, not when the app starts. */
+function getKeywordRules() {
+  keywordRules ??= [
+    // Any word before a colon names a field, even an unknown one.
+    { field: OTHER_FIELD, pattern: /[a-z]{3,}(?=\.? ?:)/y },
+    ...Object.entries(PHRASES_BY_FIELD).flatMap(([field, phrases]) =>
+      phrases.map((phrase) => ({ field, pattern: new RegExp(createPhrasePattern(phrase), "y") })),
+    ),
+  ];
+  return keywordRules;
+}
 
 /** Without diacritics, "mẫu" (sample) equals "màu" (colour). */
 const SAMPLE_WORD = /^mẫu/i;
@@ -108,7 +114,7 @@ function foldLine(line) {
 
 function matchLongestKeyword(foldedLine, start) {
   let longest = null;
-  for (const { field, pattern } of KEYWORD_RULES) {
+  for (const { field, pattern } of getKeywordRules()) {
     pattern.lastIndex = start;
     if (pattern.test(foldedLine) && pattern.lastIndex >= (longest?.end ?? start)) {
       longest = { field, start, end: pattern.lastIndex };

@@ -1,6 +1,8 @@
 /** Punctuation that separates a keyword from its value, or one field from the next. */
-const LEADING_PUNCTUATION = /^[\s:;.,#=|•·)\]*_–—/-]+/;
+const LEADING_PUNCTUATION = /^[\s:;.,'’"#=|•·)\]*_–—/-]+/;
 const TRAILING_PUNCTUATION = /[\s:;.,#=|•·([*_–—/-]+$/;
+/** As in "SIZE (EU): 42". */
+const KEYWORD_QUALIFIER = /^[ .]*\([^)]*\) ?:/;
 const COLUMN_BREAK = /\t|\|| {3,}/;
 const LIST_SEPARATOR = /\s*(?:,(?!\d\b)|[;&+]| and )\s*/i;
 
@@ -11,7 +13,8 @@ const THREE_DIMENSIONS = /\d.{0,4}[x×*]\s*[a-z]?[\d.,]+.{0,4}[x×*]\s*[a-z]?\d/
 const DATE = /^\d{1,2}[/.-]\d{1,2}[/.-]\d{4}$/;
 
 /** A code that contains a digit, with an optional short prefix: "4512", "TR/26/048", "VN 2093". */
-const PO_NUMBER = /^(?:[A-Z]{2,3} (?=\d{3}))?(?=\S*\d)[\p{L}\d]+(?:[/._-][\p{L}\d]+)*/u;
+const PO_NUMBER =
+  /^(?:[A-Z]{2,3} (?=\d{3})|[A-Z\d]{1,4} - (?=\d{3}))?(?=\S*\d)[\p{L}\d]+(?:[/._-][\p{L}\d]+)*/u;
 const DIGIT_GROUPS = /^\d{2,}( \d{3,})+$/;
 const CARTON_NUMBER = /^(?:[a-z]{1,2}-?)?\d[a-z\d]*(?:-\d+)?(?![.,]?\d)/i;
 const CARTON_TOTAL = /\s*(?:[o0]f|\/)\s*\d*\b.*$/i;
@@ -72,7 +75,7 @@ const READERS_BY_FIELD = {
 
 /** Returns the values of `field` at the start of `text`, as printed. Other fields give none. */
 export function readFieldValues(field, text) {
-  const trimmedText = trimPunctuation(text);
+  const trimmedText = trimPunctuation(text.replace(KEYWORD_QUALIFIER, ""));
   if (field === "size" && isSizeRun(trimmedText)) return trimmedText.split(/\s+/);
   const [firstColumn] = trimmedText.split(COLUMN_BREAK);
   return READERS_BY_FIELD[field]?.(trimPunctuation(firstColumn)) ?? [];

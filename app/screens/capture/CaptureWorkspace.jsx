@@ -66,7 +66,8 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
     const hint = getMissingChoiceHint();
     if (hint) return showNotice(hint);
 
-    if (notice?.isPersistent) dismissNotice();
+    // During a burst, the user has not yet seen that an earlier shot failed.
+    if (notice?.isPersistent && !shutter.isBusy) dismissNotice();
     const finishShot = selection.beginShot();
     const filing = { itemId: item.id, description: selection.description };
     if (draft) filing.defect = defectMode.lockDraft(item.id);

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +11,9 @@ const TICK_INTERVAL_MS = 250;
 export default function RecordingTimer({ startedAt }) {
   const { t } = useTranslation();
   const [duration, setDuration] = useState(() => formatDuration(Date.now() - startedAt));
+
+  // The screen's timeout would otherwise end a long recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     const timer = setInterval(

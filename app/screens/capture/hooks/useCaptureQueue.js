@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import * as Haptics from "expo-haptics";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import useAccountContext from "../../../hooks/useAccountContext";
@@ -35,6 +36,7 @@ export default function useCaptureQueue({ showNotice, onLeave }) {
 
   function reportFailure(error) {
     failureCount.current += 1;
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
     // The camera's own write can fail too, with an error that does not name the cause.
     const code = isDiskFull(fileSystem) ? "diskFull" : error.code;
     const isExplained = EXPLAINED_ERROR_CODES.includes(code);

@@ -4,7 +4,7 @@ import useAccountPreference from "../../../hooks/useAccountPreference";
 import useServices from "../../../hooks/useServices";
 import { RESERVED_FREE_BYTES } from "../../../media/saveCapture";
 
-export const MAX_VIDEO_BYTES = 100e6;
+const MAX_VIDEO_BYTES = 100e6;
 
 /** The recorder stops a little short of its size limit. */
 const LIMIT_REACHED_RATIO = 0.9;
