@@ -6,8 +6,10 @@ import {
   types,
 } from "@react-native-documents/picker";
 import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
-import DatePicker from "./DatePicker";
+import { Platform } from "react-native";
+import AndroidDatePicker from "./AndroidDatePicker";
 import { fileSystem } from "./fileSystem";
+import IosDatePicker from "./IosDatePicker";
 
 // .xls can be picked, so that the import can explain why it cannot be read.
 const DOCUMENT_TYPES = { pdf: [types.pdf], excel: [types.xlsx, types.xls] };
@@ -24,7 +26,7 @@ async function copyToCache(uri) {
 
 /** @type {import("./services").Pickers} */
 export const pickers = {
-  DatePicker,
+  DatePicker: Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker,
 
   async pickImages({ allowsMultiple }) {
     const { assets } = await launchImageLibraryAsync({

@@ -4,7 +4,7 @@
  * A shape is `{ type: "draw" | "highlight" | "arrow" | "circle", color, strokeWidth, points }`.
  * A label is `{ type: "text", color, text, lines, widthEm, center, fontSize, rotation }`.
  */
-import { clamp, getDistance, rotateVector } from "./editGeometry";
+import { clamp, getDistance, getSourcePoint, rotateVector } from "./editGeometry";
 
 export const MAX_LABEL_LENGTH = 120;
 export const LABEL_LINE_HEIGHT_EM = 1.25;
@@ -18,7 +18,10 @@ const HIGHLIGHT_FRACTION = 0.05;
 const FONT_FRACTIONS = { minimum: 0.015, initial: 0.04, maximum: 0.2 };
 
 const getLongerSide = ({ crop }) => Math.max(crop.width, crop.height);
-const isFreehand = ({ type }) => type === "draw" || type === "highlight";
+
+export function isFreehand(shapeType) {
+  return shapeType === "draw" || shapeType === "highlight";
+}
 
 export function addMark(edit, mark) {
   return { ...edit, marks: [...edit.marks, mark] };
@@ -38,13 +41,16 @@ export function createShape(edit, { type, color, point }) {
 }
 
 export function extendShape(shape, point) {
-  return { ...shape, points: [...(isFreehand(shape) ? shape.points : [shape.points[0]]), point] };
+  return {
+    ...shape,
+    points: [...(isFreehand(shape.type) ? shape.points : [shape.points[0]]), point],
+  };
 }
 
 /** A tap is a dot for a pen, but gives an arrow or a circle no direction or size. */
 export function isShapeVisible(shape) {
   const length = getDistance(shape.points[0], shape.points.at(-1));
-  return isFreehand(shape) || length > 2 * shape.strokeWidth;
+  return isFreehand(shape.type) || length > 2 * shape.strokeWidth;
 }
 
 /** Splits `text` at spaces into lines of about MAX_LINE_LENGTH characters. */
@@ -66,6 +72,20 @@ export function getLabelSize({ lines, widthEm, fontSize }) {
   };
 }
 
+/** Returns `label` at `center`, or at the nearest point where the crop does not cut it off. */
+export function moveLabel(edit, label, center) {
+  const { x, y, width, height } = edit.crop;
+  const cropCenter = getSourcePoint(edit, [x + width / 2, y + height / 2]);
+  const cropExtent = rotateVector([width, height], edit.rotation);
+  const labelSize = getLabelSize(label);
+  const labelExtent = rotateVector([labelSize.width, labelSize.height], label.rotation);
+  const clampAxis = (position, axis) => {
+    const range = Math.max(0, Math.abs(cropExtent[axis]) - Math.abs(labelExtent[axis])) / 2;
+    return clamp(position, cropCenter[axis] - range, cropCenter[axis] + range);
+  };
+  return { ...label, center: center.map(clampAxis) };
+}
+
 /** Returns `label` at `fontSize`, or at the nearest size that is legible and fits the crop. */
 export function resizeLabel(edit, label, fontSize) {
   const longerSide = getLongerSide(edit);
@@ -76,7 +96,8 @@ export function resizeLabel(edit, label, fontSize) {
     edit.crop.width / Math.abs(extent[0]),
     edit.crop.height / Math.abs(extent[1]),
   );
-  return { ...label, fontSize: clamp(fontSize, longerSide * FONT_FRACTIONS.minimum, maximum) };
+  const limitedSize = clamp(fontSize, longerSide * FONT_FRACTIONS.minimum, maximum);
+  return moveLabel(edit, { ...label, fontSize: limitedSize }, label.center);
 }
 
 /** Returns a label that is upright in the edit's current rotation. `layout` is its measured text. */

@@ -53,3 +53,10 @@ test("a label placed on a rotated photo is hit along its own direction", () => {
     0, -1,
   ]);
 });
+
+test("a label added in a corner moves in until all of it shows", () => {
+  const label = createLabel(EDIT, { ...LABEL_FIELDS, center: [0, 3000] });
+  const { width, height } = getLabelSize(label);
+
+  expect(label.center).toEqual([expect.closeTo(width / 2), expect.closeTo(3000 - height / 2)]);
+});

@@ -7,7 +7,7 @@ export async function fireDrag(testId, points) {
   const events = points.map(([x, y]) => ({ x, y, state: State.ACTIVE }));
   // A gesture takes its new handlers in a macrotask after the render.
   await act(() => new Promise(setImmediate));
-  act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [
       { ...events[0], state: State.BEGAN },
       ...events,

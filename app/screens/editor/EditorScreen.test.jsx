@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
 import { fireDrag } from "../../../dev/testing/fireDrag";
@@ -9,7 +9,7 @@ import EditorScreen from "./EditorScreen";
 const IMAGE_WAIT = { timeout: 60_000 };
 
 const getButton = (name) => screen.getByRole("button", { name });
-const pressButton = (name) => fireEvent.press(getButton(name));
+const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
 
 async function renderEditor(switches = {}) {
   const account = await createTestAccount();
@@ -30,9 +30,9 @@ async function openEditor() {
 }
 
 async function addLabel(text) {
-  pressButton("Text");
+  await pressButton("Text");
   fireEvent.changeText(screen.getByPlaceholderText("Scratch, 45 mm"), text);
-  await fireEvent.press(getButton("Done"));
+  await pressButton("Done");
 }
 
 const drawLine = () =>
@@ -46,8 +46,8 @@ afterEach(() => jest.restoreAllMocks());
 test("saves a rotation and goes back", async () => {
   const { getPhoto, getCurrentRoute } = await openEditor();
 
-  pressButton("Rotate");
-  pressButton("Save");
+  await pressButton("Rotate");
+  await pressButton("Save");
 
   await waitFor(() => expect(getCurrentRoute().name).toBe("Previous"), IMAGE_WAIT);
   expect(getPhoto()).toMatchObject({ editedWidth: 900, editedHeight: 1200 });
@@ -57,7 +57,7 @@ test("has nothing to save once the only mark is undone", async () => {
   await openEditor();
   await drawLine();
 
-  pressButton("Undo");
+  await pressButton("Undo");
 
   expect(getButton("Save")).toBeDisabled();
 });
@@ -66,8 +66,8 @@ test("brings an undone mark back with Redo", async () => {
   await openEditor();
   await drawLine();
 
-  pressButton("Undo");
-  pressButton("Redo");
+  await pressButton("Undo");
+  await pressButton("Redo");
 
   expect(getButton("Save")).toBeEnabled();
 });
@@ -75,7 +75,7 @@ test("brings an undone mark back with Redo", async () => {
 test("drops what could be redone after a new mark", async () => {
   await openEditor();
   await drawLine();
-  pressButton("Undo");
+  await pressButton("Undo");
 
   await drawLine();
 
@@ -86,7 +86,7 @@ test("asks before discarding a mark", async () => {
   const { getCurrentRoute } = await openEditor();
   await drawLine();
 
-  pressButton("Cancel");
+  await pressButton("Cancel");
 
   expect(await screen.findByText("Discard your edits?")).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe("Subject");
@@ -114,7 +114,7 @@ test("keeps the marks and says so when the disk is full", async () => {
   await drawLine();
   switches.setState({ freeBytes: 0 });
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText(t("common.saveFailed"), {}, IMAGE_WAIT)).toBeOnTheScreen();
   expect(getButton("Save")).toBeEnabled();
@@ -126,7 +126,7 @@ test("opens the photo on Retry after a read error", async () => {
   await screen.findByText("This photo cannot be opened");
   switches.setState({ failingReadPattern: null });
 
-  pressButton("Retry");
+  await pressButton("Retry");
 
   expect(await screen.findByLabelText("Photo being edited", {}, IMAGE_WAIT)).toBeOnTheScreen();
 });

@@ -55,7 +55,6 @@ export default function PhotoEditor({ source }) {
       setIsSaving(false);
       return;
     }
-    showToast(t("editor.saved"), { tone: "success" });
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -15,7 +15,9 @@ import {
   extendShape,
   findLabelIndex,
   getLabelCorner,
+  isFreehand,
   isShapeVisible,
+  moveLabel,
   replaceMark,
   resizeLabel,
 } from "../../domain/editMarks";
@@ -37,8 +39,7 @@ function startCropDrag({ edit, point: start, scale }) {
 
 function startShapeDrag({ edit, point: start, tool, color }) {
   const startPoint = clampToCrop(edit, start);
-  const isPen = tool === "draw" || tool === "highlight";
-  if (isPen && getDistance(start, startPoint) > 0) return null;
+  if (isFreehand(tool) && getDistance(start, startPoint) > 0) return null;
 
   let shape = createShape(edit, { type: tool, color, point: getSourcePoint(edit, startPoint) });
   const getEdit = () => (isShapeVisible(shape) ? addMark(edit, shape) : edit);
@@ -72,9 +73,9 @@ function startLabelMove({ edit, point: start, scale }, labelIndex) {
     labelIndex,
     update(point) {
       if (getDistance(start, point) * scale < TAP_TOLERANCE) return edit;
-      const [x, y] = getSourcePoint(edit, clampToCrop(edit, point));
+      const [x, y] = getSourcePoint(edit, point);
       const center = [label.center[0] + x - startX, label.center[1] + y - startY];
-      return replaceMark(edit, labelIndex, { ...label, center });
+      return replaceMark(edit, labelIndex, moveLabel(edit, label, center));
     },
   };
 }
@@ -91,7 +92,7 @@ function startTextDrag(touch) {
   }
   const labelIndex = findLabelIndex(edit.marks, sourcePoint, LABEL_REACH / scale);
   if (labelIndex >= 0) return startLabelMove(touch, labelIndex);
-  return { edit, emptyPoint: getSourcePoint(edit, clampToCrop(edit, point)), update: () => edit };
+  return { edit, emptyPoint: sourcePoint, update: () => edit };
 }
 
 /**
