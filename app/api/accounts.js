@@ -53,9 +53,8 @@ export async function fetchUser(api) {
   return (await api.get("/account")).data;
 }
 
-/** @returns {Promise<Schemas["User"]>} */
 export async function updateUserLanguage(api, uiLanguage) {
-  return (await api.patch("/account", { uiLanguage })).data;
+  await api.patch("/account", { uiLanguage });
 }
 
 export async function deleteUser(api, password) {

@@ -55,8 +55,8 @@ export default function SessionController() {
 
   useEffect(() => {
     if (!isOnline || !isLanguageStale) return;
-    const { updateUser } = useSessionStore.getState();
-    updateUserLanguage(api, language).then(updateUser, ignoreNetworkError);
+    const { checkSession } = useSessionStore.getState();
+    updateUserLanguage(api, language).then(checkSession, ignoreNetworkError);
   }, [api, isOnline, isLanguageStale, language]);
 
   return null;

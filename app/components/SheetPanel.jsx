@@ -17,6 +17,7 @@ const TIMING = { duration: durations.transitionMs };
 
 export default function SheetPanel({
   title,
+  accessibilityLabel = title,
   subtitle,
   footer,
   onClose,
@@ -56,7 +57,7 @@ export default function SheetPanel({
       />
       <Animated.View
         role="dialog"
-        aria-label={title}
+        aria-label={accessibilityLabel}
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelStyle]}
       >

@@ -68,7 +68,7 @@ export default function UpgradePanel({ trigger, onClose }) {
   );
 
   return (
-    <Sheet visible onClose={onClose} footer={footer}>
+    <Sheet visible accessibilityLabel={title} onClose={onClose} footer={footer}>
       <Logo size={42} />
       <View style={styles.heading}>
         <AppText variant="heading" accessibilityRole="header">

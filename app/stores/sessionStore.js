@@ -13,6 +13,9 @@ const DEVICE_ID_KEY = "deviceId";
 const EMPTY_SESSION = { token: null, user: null, revocation: null };
 
 export const useSessionStore = create((set, get) => {
+  /** Grows with each check and update, so that a slow check cannot overwrite a newer plan. */
+  let userRevision = 0;
+
   function applySession(session) {
     set({ ...session, status: session.user ? "signedIn" : "signedOut" });
   }
@@ -78,10 +81,14 @@ export const useSessionStore = create((set, get) => {
     /** Refreshes the cached plan, or learns that the session has ended. Never rejects. */
     async checkSession() {
       if (!get().token) return;
-      await fetchUser(getApi()).then(get().updateUser, ignoreNetworkError);
+      userRevision += 1;
+      const checkRevision = userRevision;
+      const user = await fetchUser(getApi()).catch(ignoreNetworkError);
+      if (user && checkRevision === userRevision) get().updateUser(user);
     },
 
     updateUser(user) {
+      userRevision += 1;
       const { token, user: cachedUser } = get();
       const isUnchanged = JSON.stringify(user) === JSON.stringify(cachedUser);
       if (!token || user.id !== cachedUser.id || isUnchanged) return;

@@ -84,6 +84,18 @@ test("a new plan is cached across a restart", async () => {
   expect(selectIsPro(getState())).toBe(true);
 });
 
+test("a check that started before a purchase does not undo it", async () => {
+  await signIn();
+  server.handlers["GET /account"] = () => {
+    getState().updateUser(PRO_USER);
+    return [200, USER];
+  };
+
+  await getState().checkSession();
+
+  expect(selectIsPro(getState())).toBe(true);
+});
+
 test("a late response for another user is ignored", async () => {
   await signIn();
 

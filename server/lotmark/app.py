@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
-from flask import Flask
+from flask import Flask, Response
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -44,6 +44,7 @@ def create_app(
     app.config.update(load_config(os.environ, config_overrides or {}))
     app.extensions["store_clients"] = store_clients or create_store_clients(app.config)
     init_request_log(app)
+    app.after_request(_forbid_caching_by_default)
     _init_extensions(app)
     _register_blueprints(app)
     _register_event_handlers()
@@ -52,6 +53,12 @@ def create_app(
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
+
+
+def _forbid_caching_by_default(response: Response) -> Response:
+    """Keep tokens and account data out of the phone's and any proxy's HTTP cache."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
 
 
 def _init_extensions(app: Flask) -> None:

@@ -40,6 +40,10 @@ def test_oversized_body_is_refused(app: Flask, client: FlaskClient) -> None:
     assert get_refusal(sign_in(client, "inspector@example.com", "x" * 100)) == (413, "request_too_large")
 
 
+def test_sign_in_response_is_not_cacheable(app: Flask, client: FlaskClient) -> None:
+    assert sign_in(client, create_account(app).email, route="takeover").headers["Cache-Control"] == "no-store"
+
+
 def test_no_origin_is_allowed_by_default(client: FlaskClient) -> None:
     assert "Access-Control-Allow-Origin" not in client.get("/health", headers={"Origin": "https://example.com"}).headers
 

@@ -7,7 +7,7 @@ export default StyleSheet.create({
   brand: { gap: spacing.xs, marginBottom: spacing.md },
   name: { marginTop: spacing.md, fontSize: 36, lineHeight: 44 },
   tagline: { fontSize: 17, lineHeight: 24 },
-  revocation: { gap: spacing.sm },
+  revocation: { gap: spacing.sm, marginBottom: spacing.xs },
   resetLink: { alignSelf: "flex-end" },
   signUpPrompt: {
     flexDirection: "row",

@@ -82,4 +82,4 @@ class AppStoreClient:
             "iat": issued_at,
             "exp": issued_at + API_TOKEN_LIFETIME_SECONDS,
         }
-        return jwt.encode(claims, self.private_key_pem, algorithm="ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, jwt.Key.load(self.private_key_pem, "ES256"), headers={"kid": self.key_id})

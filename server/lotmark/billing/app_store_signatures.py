@@ -28,7 +28,7 @@ def decode_signed_data(signed_data: str, root_certificate: x509.Certificate) -> 
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise InvalidReceiptError("The signing certificate has no elliptic curve key")
-        payload = jwt.decode(signed_data, public_key, algorithms=["ES256"])
+        payload = jwt.decode(signed_data, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
         signed_at = datetime.fromtimestamp(payload["signedDate"] / 1000, UTC)
     except _MALFORMED_DATA_ERRORS as error:
         raise InvalidReceiptError("The signed data is malformed or its signature is invalid") from error

@@ -75,7 +75,7 @@ class GooglePlayClient:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self.service_account["private_key"], algorithm="RS256"),
+            "assertion": jwt.encode(claims, jwt.Key.load(self.service_account["private_key"], "RS256")),
         }
         response = send_store_request("POST", token_url, data=form)
         ensure_store_success(response)

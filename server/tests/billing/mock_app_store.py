@@ -30,7 +30,7 @@ class SigningChain:
             for link in (self.leaf, self.intermediate, self.root)
         ]
         signed_payload = {"signedDate": get_current_time_ms(), **payload}
-        return jwt.encode(signed_payload, self.leaf.private_key, algorithm="ES256", headers={"x5c": x5c})
+        return jwt.encode(signed_payload, jwt.Key.load(self.leaf.private_key, "ES256"), headers={"x5c": x5c})
 
 
 def create_signing_chain(
@@ -70,7 +70,8 @@ class MockAppStore:
 
     def _get_statuses(self, environment: str, transaction_id: str) -> dict[str, Any]:
         token = request.headers["Authorization"].removeprefix("Bearer ")
-        claims = jwt.decode(token, self.api_key.public_key(), algorithms=["ES256"], audience="appstoreconnect-v1")
+        public_key = jwt.Key.load(self.api_key.public_key(), "ES256")
+        claims = jwt.decode(token, public_key, algorithms=["ES256"], audience="appstoreconnect-v1")
         if self.failure_status:
             abort(self.failure_status)
         if (environment, transaction_id, claims["bid"]) != (self.transaction["environment"], TRANSACTION_ID, BUNDLE_ID):

@@ -36,7 +36,7 @@ class MockGooglePlay:
         return self.subscriptions_by_token[token]
 
     def _issue_access_token(self) -> dict[str, str]:
-        public_key = SERVICE_ACCOUNT_KEY.public_key()
+        public_key = jwt.Key.load(SERVICE_ACCOUNT_KEY.public_key(), "RS256")
         claims = jwt.decode(request.form["assertion"], public_key, algorithms=["RS256"], audience=request.url)
         is_bearer_grant = request.form["grant_type"] == "urn:ietf:params:oauth:grant-type:jwt-bearer"
         if not is_bearer_grant or claims["scope"] != "https://www.googleapis.com/auth/androidpublisher":
