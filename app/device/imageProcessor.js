@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { createVideoPlayer } from "expo-video";
 import { fileSystem } from "./fileSystem";
 
 // iOS rounds a rotated image's size down, and rejects a crop that exceeds it.
@@ -19,36 +20,55 @@ function getReducedSize({ width, height }, maxDimension) {
   };
 }
 
+/** `source` is a file's URI or a native image. */
+async function writeImage(source, { outputUri, maxDimension, quality = 0.9, rotation, crop }) {
+  const context = ImageManipulator.manipulate(source);
+  let image;
+
+  // The context keeps its result, so a later render applies only the steps added since.
+  async function renderImage() {
+    const previousImage = image;
+    image = await context.renderAsync();
+    previousImage?.release();
+  }
+
+  try {
+    if (rotation) context.rotate(rotation);
+    await renderImage();
+    if (crop) {
+      context.crop(clampCrop(crop, image));
+      await renderImage();
+    }
+    if (maxDimension && Math.max(image.width, image.height) > maxDimension) {
+      context.resize(getReducedSize(image, maxDimension));
+      await renderImage();
+    }
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    await fileSystem.move(result.uri, outputUri);
+    return { width: result.width, height: result.height };
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+async function extractVideoFrame({ sourceUri, ...transform }) {
+  const player = createVideoPlayer(null);
+  let frame;
+  try {
+    await player.replaceAsync({ uri: sourceUri });
+    [frame] = await player.generateThumbnailsAsync([0]);
+    // iOS returns no frame, instead of an error, for a video that it could not load.
+    if (!frame) throw new Error(`No frame could be read from ${sourceUri}`);
+    return await writeImage(frame, transform);
+  } finally {
+    frame?.release();
+    player.release();
+  }
+}
+
 /** @type {import("./services").ImageProcessor} */
 export const imageProcessor = {
-  async transformImage({ sourceUri, outputUri, maxDimension, quality = 0.9, rotation, crop }) {
-    const context = ImageManipulator.manipulate(sourceUri);
-    let image;
-
-    // The context keeps its result, so a later render applies only the steps added since.
-    async function renderImage() {
-      const previousImage = image;
-      image = await context.renderAsync();
-      previousImage?.release();
-    }
-
-    try {
-      if (rotation) context.rotate(rotation);
-      await renderImage();
-      if (crop) {
-        context.crop(clampCrop(crop, image));
-        await renderImage();
-      }
-      if (maxDimension && Math.max(image.width, image.height) > maxDimension) {
-        context.resize(getReducedSize(image, maxDimension));
-        await renderImage();
-      }
-      const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      await fileSystem.move(result.uri, outputUri);
-      return { width: result.width, height: result.height };
-    } finally {
-      image?.release();
-      context.release();
-    }
-  },
+  transformImage: ({ sourceUri, ...transform }) => writeImage(sourceUri, transform),
+  extractVideoFrame,
 };

@@ -1,8 +1,10 @@
 import { ImageManipulator } from "expo-image-manipulator";
+import { createVideoPlayer } from "expo-video";
 import { fileSystem } from "./fileSystem";
 import { imageProcessor } from "./imageProcessor";
 
 jest.mock("./fileSystem", () => ({ fileSystem: { move: jest.fn() } }));
+jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" },
@@ -62,4 +64,31 @@ test("releases every native object once when saving fails", async () => {
 
   const objects = [context, ...context.images];
   expect(objects.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
+});
+
+describe("extractVideoFrame", () => {
+  function mockPlayer(frames) {
+    const generateThumbnailsAsync = async () => frames;
+    const player = { replaceAsync: jest.fn(), generateThumbnailsAsync, release: jest.fn() };
+    createVideoPlayer.mockReturnValue(player);
+    return player;
+  }
+
+  test("writes the video's first frame", async () => {
+    const frame = { release: jest.fn() };
+    mockPlayer([frame]);
+    mockContext();
+
+    await imageProcessor.extractVideoFrame(URIS);
+
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(frame);
+  });
+
+  test("rejects and releases the player when there is no frame", async () => {
+    const player = mockPlayer([]);
+
+    await expect(imageProcessor.extractVideoFrame(URIS)).rejects.toThrow("No frame");
+
+    expect(player.release).toHaveBeenCalled();
+  });
 });

@@ -79,6 +79,8 @@
  * @typedef {object} ImageProcessor
  * @property {(transform: ImageTransform) => Promise<{ width: number, height: number }>}
  *   transformImage Writes an upright JPEG without EXIF: rotates, then crops, then reduces.
+ * @property {(transform: ImageTransform) => Promise<{ width: number, height: number }>}
+ *   extractVideoFrame The same, for the first frame of the video at `sourceUri`.
  */
 
 /**
