@@ -9,7 +9,7 @@ from lotmark.accounts.codes import consume_code
 from lotmark.accounts.models import EmailCode, User
 from lotmark.accounts.passwords import hash_password, verify_password
 from lotmark.accounts.sessions import list_active_sessions, start_session
-from lotmark.accounts.signals import account_deleted, account_deleting, sessions_revoked
+from lotmark.accounts.signals import account_deleted, account_deleting
 from lotmark.clock import MINUTE_MS
 from lotmark.errors import ApiError
 from lotmark.extensions import db
@@ -62,12 +62,10 @@ def update_language(user: User, ui_language: str) -> None:
 def delete_account(email: str, password: str) -> None:
     """Delete the user and, by cascade and through the signals, everything that the server holds for it."""
     user = _lock_user_with_password(email, password)
-    session_ids = [session.id for session in list_active_sessions(user)]
     account_deleting.send(user.id)
     db.session.execute(delete(EmailCode).where(EmailCode.email == email))
     db.session.delete(user)
     db.session.commit()
-    sessions_revoked.send(user.id, session_ids=session_ids)
     account_deleted.send(user.id)
 
 

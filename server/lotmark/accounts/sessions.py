@@ -5,7 +5,6 @@ from flask_jwt_extended import create_access_token
 from sqlalchemy import delete, select
 
 from lotmark.accounts.models import RevocationReason, Session, User
-from lotmark.accounts.signals import sessions_revoked
 from lotmark.clock import DAY_MS, get_current_time_ms
 from lotmark.errors import ApiError
 from lotmark.extensions import db
@@ -20,14 +19,12 @@ def list_active_sessions(user: User) -> list[Session]:
 
 def start_session(user: User, device_id: str, revocation_reason: RevocationReason = "session_replaced") -> str:
     """Revoke the sessions of `user` with `revocation_reason`, start one on `device_id`, and return its token."""
-    previous_sessions = list_active_sessions(user)
-    for previous_session in previous_sessions:
+    for previous_session in list_active_sessions(user):
         previous_session.revocation_reason = revocation_reason
     session = Session(user_id=user.id, device_id=device_id, expires_at=_get_new_expiry())
     user.active_device_id = device_id
     db.session.add(session)
     db.session.commit()
-    sessions_revoked.send(user.id, session_ids=[previous_session.id for previous_session in previous_sessions])
     return str(create_access_token(identity=user.id, additional_claims={"sid": session.id}))
 
 
@@ -35,7 +32,6 @@ def end_session(session: Session) -> None:
     session.user.active_device_id = None
     db.session.delete(session)
     db.session.commit()
-    sessions_revoked.send(session.user_id, session_ids=[session.id])
 
 
 def load_active_session(session_id: str, user_id: str) -> Session:

@@ -1,11 +1,8 @@
-"""Notifications for the features that hold data or connections of an account. The sender is the user id."""
+"""Notifications for the features that hold data of an account. The sender is the user id."""
 
 from blinker import Namespace
 
 _signals = Namespace()
-
-# Sent after the commit that ended sessions, with the keyword argument `session_ids`.
-sessions_revoked = _signals.signal("sessions-revoked")
 
 # Sent inside the transaction that deletes the user row. Receivers must not commit.
 account_deleting = _signals.signal("account-deleting")
