@@ -1,3 +1,4 @@
+import { backUp } from "./support/backup";
 import { expect, test } from "./support/fixtures";
 import {
   createPhotos,
@@ -30,4 +31,31 @@ test("a deleted photo can be restored after a restart", async ({ openPhone }) =>
   await phone.openTab("reports");
   await openGallery(phone, "Lot A");
   await expect(getTile(phone, PHOTO_NAME).locator("img")).toBeVisible();
+});
+
+test("a backed-up photo keeps its file until the server has purged it", async ({ openPhone }) => {
+  const phone = await openPhone({ plan: "pro", reports: [LOT_A] });
+  const [keptPhoto, deletedPhoto] = phone.reports[0].items[0].photos;
+  const hasFile = (photo) =>
+    phone.readAccountFile(photo.originalPath).then(
+      () => true,
+      () => false,
+    );
+  await backUp(phone);
+  await phone.restart();
+  await deletePhoto(phone);
+  await openRecentlyDeleted(phone);
+
+  await phone.setOffline(true);
+  await phone.tap("Empty");
+  await phone.tap("Delete for good");
+  await expect(phone.getText(phone.t("trash.needsConnection"))).toBeVisible();
+  expect(await hasFile(deletedPhoto)).toBe(true);
+
+  await phone.setOffline(false);
+  await phone.tap("Empty");
+  await phone.tap("Delete for good");
+  await expect(phone.getText("Nothing deleted")).toBeVisible();
+  await expect.poll(() => hasFile(deletedPhoto)).toBe(false);
+  expect(await hasFile(keptPhoto)).toBe(true);
 });

@@ -53,7 +53,10 @@ export default function PhotoFilingSheets({ reportId, request, onRequestChange, 
   }
 
   function applyRename(write, ...parameters) {
-    const getMessage = () => t("gallery.renamed", { count, name: getPhoto(database, ids[0]).name });
+    const getMessage = () =>
+      count === 1
+        ? t("gallery.renamedTo", { name: getPhoto(database, ids[0]).name })
+        : t("gallery.renamed", { count });
     return applyWithUndo(getMessage, write, ...parameters);
   }
 

@@ -4,3 +4,8 @@ export function getAuthorEmail(group, authorId) {
   const people = [...group.members, ...(group.formerMembers ?? [])];
   return people.find((person) => person.userId === authorId)?.email ?? null;
 }
+
+/** Returns the part of `email` before the "@", which is all that fits on a tile or a badge. */
+export function formatAuthorName(email) {
+  return email.split("@")[0];
+}

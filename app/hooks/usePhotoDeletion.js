@@ -11,7 +11,11 @@ export default function usePhotoDeletion() {
   return function deleteWithUndo(photos) {
     const ids = photos.map((photo) => photo.id);
     if (!runWrite(deletePhotos, ids)) return false;
-    showToast(t("gallery.deleted", { count: ids.length, name: photos[0].name }), {
+    const message =
+      ids.length === 1
+        ? t("gallery.deletedName", { name: photos[0].name })
+        : t("gallery.deleted", { count: ids.length });
+    showToast(message, {
       actionLabel: t("common.undo"),
       onAction: () => runWrite(restorePhotos, ids),
     });

@@ -8,6 +8,7 @@ import {
   openRecentlyDeleted,
   selectPhotos,
 } from "../support/gallery";
+import { joinGroup, openShortcut, removeMember, startGroup } from "../support/groups";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LONG_NAME = "Bộ bàn ghế ăn gỗ sồi mở rộng sáu chỗ ngồi, hoàn thiện dầu lau màu óc chó nhạt";
@@ -151,4 +152,22 @@ test("recently deleted", async ({ openPhone }) => {
   await phone.saveScreenshot("recently-deleted/02-confirm");
   await phone.tap(phone.t("trash.confirm"));
   await phone.saveScreenshot("recently-deleted/03-empty");
+});
+
+test("group gallery", async ({ openPhone }) => {
+  const leader = await openPhone({ plan: "pro", reports: [CHAIR_REPORT] });
+  const member = await openPhone({ plan: "free" });
+  await joinGroup(member, await startGroup(leader));
+  await openShortcut(member, "gallery");
+  await getTile(member, "Carton_Crushed corner_01").locator("img").waitFor();
+  await member.saveScreenshot("gallery/13-group");
+  await getTile(member, "Carton_Crushed corner_01").click();
+  await member.saveScreenshot("viewer/11-group");
+
+  await removeMember(leader, member);
+  await member.getText(member.t("viewer.readOnly")).waitFor();
+  await member.saveScreenshot("viewer/12-read-only");
+  await member.tap(member.t("common.back"));
+  await selectPhotos(member, ["Carton_Front view_01"]);
+  await member.saveScreenshot("gallery/14-read-only");
 });

@@ -4,8 +4,10 @@ import DefectClassBadge from "../../components/DefectClassBadge";
 import Icon from "../../components/Icon";
 import PhotoSyncBadge from "../../components/PhotoSyncBadge";
 import PhotoThumbnail from "../../components/PhotoThumbnail";
+import { formatAuthorName } from "../../domain/photoAuthor";
 import { formatDuration } from "../../i18n/createFormatters";
 import { colors } from "../../theme";
+import { formatTileName } from "./formatTileName";
 import styles from "./PhotoTile.styles";
 
 /** A thumbnail with its badges and name. `isSelected` is undefined outside selection mode. */
@@ -34,12 +36,12 @@ export default function PhotoTile({ photo, authorEmail, isSelected }) {
         )}
       </PhotoThumbnail>
       <View>
-        <AppText variant="caption" numberOfLines={2} ellipsizeMode="middle" style={styles.name}>
-          {photo.name}
+        <AppText variant="caption" numberOfLines={2} style={styles.name}>
+          {formatTileName(photo.name)}
         </AppText>
         {authorEmail ? (
           <AppText variant="caption" numberOfLines={1} isMuted>
-            {authorEmail.split("@")[0]}
+            {formatAuthorName(authorEmail)}
           </AppText>
         ) : null}
       </View>

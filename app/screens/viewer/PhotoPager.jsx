@@ -32,7 +32,6 @@ export default function PhotoPager({ photos, index, onIndexChange, style }) {
   }, [index, scrollIndex]);
 
   const swipe = Gesture.Pan()
-    .withTestId("viewer-swipe")
     .enabled(zoomedPhotoId === null)
     .maxPointers(1)
     .activeOffsetX([-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE])

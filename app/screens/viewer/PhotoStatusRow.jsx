@@ -4,6 +4,7 @@ import Badge from "../../components/Badge";
 import Button from "../../components/Button";
 import DefectClassBadge from "../../components/DefectClassBadge";
 import PhotoSyncBadge from "../../components/PhotoSyncBadge";
+import { formatAuthorName } from "../../domain/photoAuthor";
 import styles from "./PhotoStatusRow.styles";
 
 /** The badges of the current photo. `onRevert` is absent where the edit cannot be removed. */
@@ -17,7 +18,9 @@ export default function PhotoStatusRow({ photo, authorEmail, isReadOnly, onRever
           <DefectClassBadge defectClass={photo.defectClass} />
         </View>
       ) : null}
-      {authorEmail ? <Badge icon="person" label={authorEmail} style={styles.badge} /> : null}
+      {authorEmail ? (
+        <Badge icon="person" label={formatAuthorName(authorEmail)} style={styles.badge} />
+      ) : null}
       <PhotoSyncBadge photo={photo} isInline />
       {photo.editId ? <Badge icon="brush" label={t("viewer.edited")} style={styles.badge} /> : null}
       {photo.editId && onRevert ? (

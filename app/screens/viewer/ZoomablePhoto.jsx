@@ -36,7 +36,6 @@ export default function ZoomablePhoto({ photo, fullSizeUri, pageSize, isZoomed, 
           />
           {isZoomed && (
             <Image
-              testID="viewer-full-size"
               source={{ uri: fullSizeUri }}
               contentFit="contain"
               cachePolicy="none"

@@ -38,7 +38,6 @@ export default function useZoomGesture({ imageSize, pageSize, isZoomed, onZoomCh
     });
 
   const doubleTap = Gesture.Tap()
-    .withTestId("viewer-double-tap")
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
