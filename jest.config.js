@@ -12,7 +12,7 @@ const nodeProject = {
   testMatch: ["**/*.test.js"],
   testPathIgnorePatterns: ["<rootDir>/app/device/"],
   testEnvironment: "<rootDir>/dev/testing/CanvasKitEnvironment.js",
-  setupFiles: ["<rootDir>/dev/testing/setUpSkia.js"],
+  setupFiles: ["<rootDir>/dev/testing/setUpSkia.js", "<rootDir>/dev/testing/setUpPdfKit.js"],
   transform: {
     "\\.(ttf|jpg|mp4)$": ASSET_TRANSFORMER,
     "\\.js$": [

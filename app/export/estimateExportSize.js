@@ -1,11 +1,11 @@
 import { listReportPhotos } from "../database/photos";
+import { sumBy } from "../utils/sumBy";
 import { DEFAULT_EXPORT_OPTIONS, getDocumentQuality, isPhotoInDocument } from "./exportOptions";
 import {
   EMAIL_STEPS,
   estimateOverheadBytes,
   MAX_ARCHIVE_BYTES,
   MAX_EMAIL_BYTES,
-  sumBy,
 } from "./sizeLimits";
 
 const TYPICAL_BYTES = {

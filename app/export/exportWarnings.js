@@ -2,7 +2,7 @@ import { getReportFindings } from "../database/findings";
 import { listItems } from "../database/items";
 import { listReportPhotos } from "../database/photos";
 import { getShotListProgress } from "../domain/shotList";
-import { sumBy } from "./sizeLimits";
+import { sumBy } from "../utils/sumBy";
 
 function countMissingShots(items, photos) {
   return sumBy(items, (item) => {

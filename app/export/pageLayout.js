@@ -1,6 +1,11 @@
 /** Page geometry and type sizes that Word and PDF share. All lengths are in points. */
 
+import { splitIntoChunks } from "../utils/splitIntoChunks";
+import { joinDetails } from "../utils/text";
+
 export const POINTS_PER_CM = 72 / 2.54;
+export const PIXELS_PER_POINT = 96 / 72;
+export const EMUS_PER_POINT = 12700;
 
 export const PAGE = {
   width: 595.3,
@@ -22,7 +27,7 @@ export const LOGO_BOX = { width: 90, height: 22 };
 export const LOGO_GAP = 8;
 export const HEADER_TEXT_WIDTH = 170;
 export const PAGE_NUMBER_WIDTH = 90;
-export const COVER_BOX = { width: 180, height: 150 };
+export const COVER_BOX = { width: 150, height: 150 };
 export const COVER_GAP = 12;
 export const RESULT_WIDTH = 118;
 export const SIGNATURE_BOX = { width: 150, height: 50 };
@@ -54,6 +59,22 @@ export function getCaptionFontSizes(columnCount) {
   return columnCount > 2 ? { name: 7.5, stamp: 7 } : { name: 8.5, stamp: FONT_SIZES.small };
 }
 
+/** Returns the indent that lines a caption up with its photo when that is centered on the page. */
+export function getCaptionIndent(options) {
+  if (options.columnCount > 1) return 0;
+  return (CONTENT_WIDTH - getImageWidth(options)) / 2 - PHOTO_PADDING;
+}
+
+/** Returns the lines under a photo's name. The narrowest column gives coordinates their own. */
+export function getStampLines({ parts }, columnCount) {
+  return columnCount === 4 || parts.length === 0 ? parts : [joinDetails(...parts)];
+}
+
+/** Returns a size at which the longest company name takes two lines of the page header. */
+export function getCompanyFontSize(companyName) {
+  return companyName.length > 70 ? 7.5 : FONT_SIZES.company;
+}
+
 function layOutPhotoRow(photos, imageWidth) {
   const isPortraitRow = photos.every(({ image }) => image.height >= image.width);
   const box = {
@@ -69,9 +90,5 @@ function layOutPhotoRow(photos, imageWidth) {
  * a landscape one takes that one's height; a row of portrait photos uses the full `imageWidth`.
  */
 export function layOutPhotoRows(photos, columnCount, imageWidth) {
-  const rows = [];
-  for (let start = 0; start < photos.length; start += columnCount) {
-    rows.push(layOutPhotoRow(photos.slice(start, start + columnCount), imageWidth));
-  }
-  return rows;
+  return splitIntoChunks(photos, columnCount).map((row) => layOutPhotoRow(row, imageWidth));
 }

@@ -1,5 +1,6 @@
 import { insertExportJob, updateExportJob } from "../database/exportJobs";
 import { getTranslator } from "../i18n";
+import { sumBy } from "../utils/sumBy";
 import { createProgressTracker } from "./createProgressTracker";
 import { ExportError } from "./ExportError";
 import {
@@ -12,7 +13,7 @@ import { DEFAULT_EXPORT_OPTIONS } from "./exportOptions";
 import { getMediaBytes, prepareMedia } from "./images/prepareMedia";
 import { createReportDocument } from "./model/createReportDocument";
 import { readReportData } from "./model/readReportData";
-import { estimateOverheadBytes, MAX_ARCHIVE_BYTES, MAX_EMAIL_BYTES, sumBy } from "./sizeLimits";
+import { estimateOverheadBytes, MAX_ARCHIVE_BYTES, MAX_EMAIL_BYTES } from "./sizeLimits";
 
 // The writers' libraries are megabytes of code, so each is evaluated when it is first used.
 const WRITER_LOADERS = {

@@ -13,9 +13,5 @@ export const EMAIL_STEPS = [
 
 /** Returns an upper estimate of a document's bytes besides its photos: text, fonts and the logo. */
 export function estimateOverheadBytes(photoCount) {
-  return 300e3 + photoCount * 1e3;
-}
-
-export function sumBy(values, getNumber) {
-  return values.reduce((sum, value) => sum + getNumber(value), 0);
+  return 300e3 + photoCount * 2.5e3;
 }

@@ -12,7 +12,11 @@ function prepareOutputPath(uri) {
 }
 
 const exists = (uri) => fs.existsSync(fileURLToPath(uri));
-const readBytes = async (uri) => new Uint8Array(fs.readFileSync(fileURLToPath(uri)));
+async function readBytes(uri) {
+  const { buffer, byteOffset, length } = fs.readFileSync(fileURLToPath(uri));
+  return new Uint8Array(buffer, byteOffset, length);
+}
+
 const writeBytes = async (uri, bytes) => fs.writeFileSync(prepareOutputPath(uri), bytes);
 
 /**

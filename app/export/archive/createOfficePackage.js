@@ -1,7 +1,6 @@
 /**
- * docx and exceljs keep every image in memory, and hash or deflate it. They therefore get an
- * 8-byte placeholder per photo and build only a skeleton, whose placeholders are replaced by the
- * photos while the package is streamed to disk.
+ * docx and exceljs keep every image in memory, and hash or deflate it. They therefore build only a
+ * skeleton without the photos, which are added while the package is streamed to disk.
  */
 import "./installBuffer";
 import JSZip from "jszip";
@@ -11,27 +10,28 @@ import { writeZipArchive } from "./writeZipArchive";
 const PLACEHOLDER_LENGTH = 8;
 const PLACEHOLDER_PATHS = /\/media\/[^/]+\.jpe?g$/;
 
-/** Returns the placeholder registry and the writer for one .docx or .xlsx file. */
+/** Returns the image registry and the writer for one .docx or .xlsx file. */
 export function createOfficePackage({ fileSystem, outputUri, progress }) {
-  const indexesByImage = new Map();
+  const placeholderImages = [];
+  const entries = [];
 
-  /** Returns the bytes to pass to the library, as a JPEG, for `image`. Equal images share them. */
-  function createPlaceholder(image) {
-    if (!indexesByImage.has(image)) indexesByImage.set(image, indexesByImage.size);
-    const digits = String(indexesByImage.get(image)).padStart(PLACEHOLDER_LENGTH, "0");
-    return new TextEncoder().encode(digits);
-  }
-
-  function createEntry(path, image) {
+  /** Adds `image` to the package at `path`. */
+  function addImage(path, image) {
     async function readBytes() {
       if (!image.isLogo) await progress.completeStep();
       return readJpegWithoutMetadata(fileSystem, image.uri);
     }
-    return { path, readBytes };
+    entries.push({ path, readBytes });
   }
 
-  /** `patches` is a list of `{ pathPattern, patchXml(xml) }` that corrects the skeleton's parts. */
-  async function write(skeletonBytes, patches = []) {
+  /** Returns bytes to give the library as a JPEG. `image` replaces them wherever they are stored. */
+  function createPlaceholder(image) {
+    const index = placeholderImages.push(image) - 1;
+    return new TextEncoder().encode(String(index).padStart(PLACEHOLDER_LENGTH, "0"));
+  }
+
+  /** `patches` is a list of `{ pathPattern, patchXml(xml) }` to apply to the skeleton's parts. */
+  async function write(skeletonBytes, patches) {
     await progress.yieldControl();
     const zip = await JSZip.loadAsync(skeletonBytes);
     for (const { pathPattern, patchXml } of patches) {
@@ -40,14 +40,12 @@ export function createOfficePackage({ fileSystem, outputUri, progress }) {
         zip.file(part.name, new TextEncoder().encode(patchXml(xml)), { createFolders: false });
       }
     }
-    const images = [...indexesByImage.keys()];
-    const entries = [];
     for (const part of zip.file(PLACEHOLDER_PATHS)) {
-      entries.push(createEntry(part.name, images[Number(await part.async("string"))]));
+      addImage(part.name, placeholderImages[Number(await part.async("string"))]);
     }
     const { yieldControl } = progress;
     await writeZipArchive({ fileSystem, outputUri, entries, zip, yieldControl });
   }
 
-  return { createPlaceholder, write };
+  return { addImage, createPlaceholder, write };
 }

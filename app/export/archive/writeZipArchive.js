@@ -38,8 +38,9 @@ function createLazyStream(produceChunks) {
 }
 
 /**
- * Writes `zip` with `entries` added, uncompressed, to `outputUri`. An entry replaces one of the
- * same path. The caller removes the partial file after a rejection.
+ * Writes `zip` with `entries` added to `outputUri`, uncompressed, since deflating photos is slow
+ * and saves under 1%. An entry replaces one of the same path.
+ * The caller removes the partial file after a rejection.
  *
  * @param {object} parameters
  * @param {{ path: string, readBytes: () => Promise<Uint8Array>, date?: Date }[]} parameters.entries
@@ -81,16 +82,12 @@ export async function writeZipArchive({
   try {
     for (const entry of entries) {
       const stream = createLazyStream((emitChunk) => produceEntry(entry, emitChunk));
-      zip.file(entry.path, stream, {
-        compression: "STORE",
-        createFolders: false,
-        date: entry.date,
-      });
+      zip.file(entry.path, stream, { createFolders: false, date: entry.date });
     }
     await new Promise((resolve, reject) => {
       // `streamFiles: true` would write data descriptors, which LibreOffice and Java reject.
       zip
-        .generateInternalStream({ type: "uint8array", compression: "DEFLATE", streamFiles: false })
+        .generateInternalStream({ type: "uint8array", compression: "STORE", streamFiles: false })
         .on("data", (chunk) => pendingChunks.push(chunk))
         .on("error", reject)
         .on("end", resolve)

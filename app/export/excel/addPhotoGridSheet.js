@@ -1,4 +1,4 @@
-import { layOutPhotoRows } from "../pageLayout";
+import { getStampLines, layOutPhotoRows } from "../pageLayout";
 import { getColumnPoints } from "./createReportWorkbook";
 import {
   createFont,
@@ -30,7 +30,7 @@ function createCaption({ caption, classCell, stamps }) {
       text: ` · ${classCell.text}`,
       font: createFont({ ...classCell, size: CAPTION_FONT_SIZE }),
     },
-    stamps.text && { text: `\n${stamps.text}`, font: STAMP_FONT },
+    ...getStampLines(stamps, COLUMN_COUNT).map((line) => ({ text: `\n${line}`, font: STAMP_FONT })),
   ].filter(Boolean);
   const lines = richText
     .map(({ text }) => text)

@@ -1,16 +1,18 @@
+import { sumBy } from "../../utils/sumBy";
 import { renderSignatureImage } from "../images/renderSignatureImage";
 import { EMPTY_CELL } from "../model/cells";
 import { fitImage, LOGO_BOX, SIGNATURE_BOX } from "../pageLayout";
-import { sumBy } from "../sizeLimits";
 import { createFill, estimateTextHeight, getColor, setCell, setRowHeight } from "./excelCells";
 
-const COLUMN_WIDTHS = [22, 28, 13, 13, 12, 10, 14];
+const COLUMN_WIDTHS = [23, 29, 12, 12, 11, 13, 14];
 const COLUMN_COUNT = COLUMN_WIDTHS.length;
 const RESULT_COLUMN = 6;
 const SIGNATURE_COLUMNS = [
   { first: 1, last: 2 },
   { first: 4, last: COLUMN_COUNT },
 ];
+/** The height of rows that surely fits on an A4 page, once the columns are scaled to its width. */
+const PAGE_HEIGHT = 835;
 /** A longer paragraph takes several rows, since the height of one is limited. */
 const PARAGRAPH_PARTS = /\S.{0,1500}(?=\s|$)|\S.{0,1500}/gu;
 
@@ -66,13 +68,32 @@ function addTitle(workbook, sheet, { logo, companyName, documentType, title, res
   };
 }
 
+/** Returns `{ first, last }`, the rows that must share a page: the heading up to its first content. */
 function addSection(sheet, { heading, note, table, paragraphs = [] }) {
   addGap(sheet);
   addLine(sheet, { text: heading, isBold: true, size: 12 });
+  const first = sheet.rowCount;
   if (note) addLine(sheet, { text: note, tone: "textMuted" });
+  const last = sheet.rowCount + (table ? 2 : 1);
   if (table) addTable(sheet, table);
   for (const text of paragraphs.flatMap((paragraph) => paragraph.match(PARAGRAPH_PARTS) ?? [])) {
     addLine(sheet, { text });
+  }
+  return { first, last };
+}
+
+/** Breaks the printed pages so that none of `rowGroups` is split. */
+function addPageBreaks(sheet, rowGroups) {
+  let usedHeight = 0;
+  for (let first = 1; first <= sheet.rowCount;) {
+    const last = rowGroups.find((group) => group.first === first)?.last ?? first;
+    const height = sumBy(sheet.getRows(first, last - first + 1), (row) => row.height);
+    if (usedHeight + height > PAGE_HEIGHT) {
+      sheet.getRow(first - 1).addPageBreak();
+      usedHeight = 0;
+    }
+    usedHeight += height;
+    first = last + 1;
   }
 }
 
@@ -96,6 +117,7 @@ function addSignatures(workbook, sheet, signatures) {
     return setSpan(captionRow, { text: caption }, columns);
   });
   setRowHeight(captionRow, Math.max(...captionHeights));
+  return { first: drawingRow.number, last: captionRow.number };
 }
 
 /** Adds the sheet that matches the first page in Word, with the videos listed by name. */
@@ -109,10 +131,11 @@ export function addSummarySheet(workbook, reportDocument) {
   sheet.views = [{ showGridLines: false, state: "frozen", ySplit: sheet.rowCount }];
   addGap(sheet);
   addTable(sheet, reportDocument.fieldTable);
-  for (const section of reportDocument.sections) addSection(sheet, section);
+  const sections = [...reportDocument.sections];
   const videoNames = reportDocument.items.flatMap((item) => item.videoNames);
-  if (videoNames.length > 0) {
-    addSection(sheet, { heading: t("document.videos"), paragraphs: videoNames });
-  }
-  addSignatures(workbook, sheet, reportDocument.signatures);
+  if (videoNames.length > 0)
+    sections.push({ heading: t("document.videos"), paragraphs: videoNames });
+  const rowGroups = sections.map((section) => addSection(sheet, section));
+  rowGroups.push(addSignatures(workbook, sheet, reportDocument.signatures));
+  addPageBreaks(sheet, rowGroups);
 }

@@ -3,6 +3,7 @@ import ExcelJS from "exceljs/dist/exceljs.bare.min.js";
 import { createUniqueName } from "../../domain/fileNames";
 import { createComparisonKey, joinDetails, normalizeText } from "../../utils/text";
 import { truncateText } from "../model/documentText";
+import { EMUS_PER_POINT, PIXELS_PER_POINT } from "../pageLayout";
 
 /** Excel allows 31 characters, which leaves four for a suffix that makes the name unique. */
 const MAX_SHEET_NAME_LENGTH = 27;
@@ -10,8 +11,6 @@ const MAX_SHEET_NAME_LENGTH = 27;
 const MAX_MARGIN_TEXT_LENGTH = 100;
 const RESERVED_SHEET_NAME = "history";
 const A4_PAPER = 9;
-const EMUS_PER_POINT = 12700;
-const PIXELS_PER_POINT = 96 / 72;
 
 /** Returns the width in points of a column of `characterCount` in the default font. */
 export function getColumnPoints(characterCount) {

@@ -5,6 +5,8 @@ import { addSummarySheet } from "./addSummarySheet";
 import { addMeasurementSheet, addPhotoTableSheet } from "./addTableSheets";
 import { createReportWorkbook } from "./createReportWorkbook";
 
+const FONT_ELEMENT_ORDER = ["b", "sz", "color", "name", "family", "scheme"];
+
 /** Corrections of two schema violations in exceljs's output. The first makes Excel ask to repair. */
 const SKELETON_PATCHES = [
   {
@@ -13,16 +15,15 @@ const SKELETON_PATCHES = [
       xml.replaceAll('<xdr:oneCellAnchor editAs="oneCell">', "<xdr:oneCellAnchor>"),
   },
   {
-    pathPattern: /^xl\/(styles|sharedStrings)\.xml$/,
-    patchXml: (xml) => xml.replace(/<(font|rPr)>(.*?)<\/\1>/g, moveFontSizeFirst),
+    pathPattern: /^xl\/styles\.xml$/,
+    patchXml: (xml) => xml.replace(/<font>(.*?)<\/font>/g, sortFontElements),
   },
 ];
 
-/** The schema orders a font's children as bold, size, color, name. */
-function moveFontSizeFirst(_match, tagName, children) {
-  const size = children.match(/<sz [^>]*>/)[0];
-  const otherChildren = children.replace(size, "").replace(/^(<b\/>)?/, `$1${size}`);
-  return `<${tagName}>${otherChildren}</${tagName}>`;
+function sortFontElements(_match, content) {
+  const getIndex = (element) => FONT_ELEMENT_ORDER.indexOf(element.match(/\w+/)[0]);
+  const elements = content.match(/<[^>]+>/g).sort((a, b) => getIndex(a) - getIndex(b));
+  return `<font>${elements.join("")}</font>`;
 }
 
 const LAYOUTS = {

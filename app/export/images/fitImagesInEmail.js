@@ -1,5 +1,6 @@
+import { sumBy } from "../../utils/sumBy";
 import { ExportError } from "../ExportError";
-import { EMAIL_STEPS, sumBy } from "../sizeLimits";
+import { EMAIL_STEPS } from "../sizeLimits";
 
 /** Skips the steps that are very unlikely to fit, since each attempt encodes an image. */
 function listCandidateSteps(image, allowedBytes) {

@@ -1,6 +1,7 @@
 import { getCurrentPath } from "../../media/createMediaStorage";
+import { sumBy } from "../../utils/sumBy";
 import { getDocumentQuality, isPhotoInDocument } from "../exportOptions";
-import { estimateOverheadBytes, MAX_EMAIL_BYTES, sumBy } from "../sizeLimits";
+import { estimateOverheadBytes, MAX_EMAIL_BYTES } from "../sizeLimits";
 import { createImageSource } from "./createImageSource";
 import { fitImagesInEmail } from "./fitImagesInEmail";
 

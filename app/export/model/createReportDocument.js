@@ -10,7 +10,7 @@ import { createStamps } from "./photoStamps";
 import { createFieldTable, createSummarySections } from "./summarySections";
 
 // The page header and footer have a fixed height. The first page shows these texts in full.
-const MAX_HEADER_FIELD_LENGTH = 32;
+const MAX_HEADER_FIELD_LENGTH = 26;
 const MAX_FOOTER_TITLE_LENGTH = 70;
 
 /** Numbers the photos through the whole report, whether or not this layout shows them. */

@@ -1,6 +1,6 @@
 import { DEFECT_CLASSES, formatAql } from "../../domain/aql";
 import { createComparisonKey } from "../../utils/text";
-import { sumBy } from "../sizeLimits";
+import { sumBy } from "../../utils/sumBy";
 import { createTextCell, EMPTY_CELL } from "./cells";
 import { formatNumberRanges } from "./documentText";
 
@@ -88,21 +88,28 @@ export function createDefectTable(groups, { t, cells }) {
 /** Returns the table of one class, whose total is set against its plan if there is one. */
 export function createClassTable(groups, { defectClass, aql }, { t, cells }) {
   const plan = aql?.classes.find((candidate) => candidate.defectClass === defectClass);
+  const planKeys = plan ? ["ac", "re", "result"] : [];
   const rows = filterByClass(groups, defectClass).map((group) => [
     ...createNameCells(group, t),
     cells.createCountCell(group.quantity),
+    ...planKeys.map(() => EMPTY_CELL),
     createPhotosCell(group),
   ]);
-  const limits = plan && `Ac ${plan.acceptanceNumber} / Re ${plan.rejectionNumber}`;
+  const planCells = plan && [
+    cells.createCountCell(plan.acceptanceNumber, BOLD),
+    cells.createCountCell(plan.rejectionNumber, BOLD),
+    cells.createResultCell(plan.verdict),
+  ];
   const totalRow = [
     { text: t("document.total"), ...BOLD },
-    createTextCell(limits, BOLD),
+    EMPTY_CELL,
     cells.createCountCell(sumQuantities(groups, defectClass), BOLD),
-    plan ? cells.createResultCell(plan.verdict) : EMPTY_CELL,
+    ...(planCells ?? []),
+    EMPTY_CELL,
   ];
   return {
-    columnWeights: [22, 28, 12, 38],
-    header: cells.createHeader("item", "description", "quantity", "photos"),
+    columnWeights: [22, 28, 12, ...planKeys.map(() => 10), 18],
+    header: cells.createHeader("item", "description", "quantity", ...planKeys, "photos"),
     rows: [...rows, totalRow],
   };
 }

@@ -1,5 +1,3 @@
-import { joinDetails } from "../../utils/text";
-
 const MILLISECONDS_PER_MINUTE = 60_000;
 const COORDINATE_DECIMAL_PLACES = 5;
 
@@ -37,7 +35,7 @@ function createCoordinateCell(degrees) {
 }
 
 /**
- * Returns the cells `date`, `time`, `latitude` and `longitude` of `photo`, and their joined `text`.
+ * Returns the cells `date`, `time`, `latitude` and `longitude` of `photo`, and their text in `parts`.
  * A stamp that is off is absent from the model, so that no writer can reveal it.
  */
 export function createStamps(photo, { stampDate, stampTime, stampGps }, locale) {
@@ -51,9 +49,9 @@ export function createStamps(photo, { stampDate, stampTime, stampGps }, locale) 
     stamps.latitude = createCoordinateCell(photo.latitude);
     stamps.longitude = createCoordinateCell(photo.longitude);
   }
-  const text = joinDetails(
+  const parts = [
     [stamps.date?.text, stamps.time?.text].filter(Boolean).join(" "),
     stamps.latitude && `${stamps.latitude.text}, ${stamps.longitude.text}`,
-  );
-  return { ...stamps, text };
+  ];
+  return { ...stamps, parts: parts.filter(Boolean) };
 }

@@ -1,7 +1,9 @@
 import {
   CONTENT_WIDTH,
   getCaptionFontSizes,
+  getCaptionIndent,
   getImageWidth,
+  getStampLines,
   layOutPhotoRows,
   PAGE,
   PHOTO_PADDING,
@@ -21,16 +23,18 @@ const CAPTION_SPACE = 3;
 function createPhotoGrid(canvas, { options, drawImage, progress }) {
   const { columnCount } = options;
   const columnWidth = CONTENT_WIDTH / columnCount;
-  const textWidth = columnWidth - 2 * PHOTO_PADDING;
+  const captionIndent = getCaptionIndent(options);
+  const textWidth = columnWidth - 2 * PHOTO_PADDING - captionIndent;
   const sizes = getCaptionFontSizes(columnCount);
   const captionStyle = { size: sizes.name, isBold: true };
   const stampStyle = { size: sizes.stamp, tone: "textMuted" };
   const getClassSuffix = ({ classCell }) => (classCell ? ` · ${classCell.text}` : "");
+  const getStampText = ({ stamps }) => getStampLines(stamps, columnCount).join("\n");
 
   function measureCaption(photo) {
     return (
       canvas.measureText(photo.caption + getClassSuffix(photo), textWidth, captionStyle) +
-      canvas.measureText(photo.stamps.text, textWidth, stampStyle)
+      canvas.measureText(getStampText(photo), textWidth, stampStyle)
     );
   }
 
@@ -40,12 +44,11 @@ function createPhotoGrid(canvas, { options, drawImage, progress }) {
   }
 
   function drawCaption(photo, x, y) {
-    const { classCell, stamps } = photo;
+    const { classCell } = photo;
     const style = { ...captionStyle, continued: Boolean(classCell) };
     canvas.drawText(photo.caption, { x, y, width: textWidth }, style);
     if (classCell) canvas.continueText(getClassSuffix(photo), classCell.tone);
-    if (stamps.text)
-      canvas.drawText(stamps.text, { x, y: canvas.pdf.y, width: textWidth }, stampStyle);
+    canvas.drawText(getStampText(photo), { x, y: canvas.pdf.y, width: textWidth }, stampStyle);
   }
 
   async function drawRow(row) {
@@ -64,7 +67,7 @@ function createPhotoGrid(canvas, { options, drawImage, progress }) {
         y: top + (imageHeight - size.height) / 2,
         ...size,
       });
-      drawCaption(photo, left + PHOTO_PADDING, top + imageHeight + CAPTION_SPACE);
+      drawCaption(photo, left + PHOTO_PADDING + captionIndent, top + imageHeight + CAPTION_SPACE);
     }
     canvas.y += height;
   }

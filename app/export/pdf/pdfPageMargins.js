@@ -2,6 +2,7 @@ import {
   CONTENT_WIDTH,
   fitImage,
   FONT_SIZES,
+  getCompanyFontSize,
   HEADER_TEXT_WIDTH,
   LOGO_BOX,
   LOGO_GAP,
@@ -26,7 +27,7 @@ async function drawHeader(canvas, { logo, companyName, headerText }, drawImage) 
     x += size.width + LOGO_GAP;
   }
   const textLeft = RIGHT_EDGE - HEADER_TEXT_WIDTH;
-  const companyStyle = { size: FONT_SIZES.company, isBold: true };
+  const companyStyle = { size: getCompanyFontSize(companyName), isBold: true };
   const textStyle = { ...MARGIN_STYLE, align: "right" };
   drawCenteredText(canvas, companyName, { x, width: textLeft - x }, companyStyle);
   drawCenteredText(canvas, headerText, { x: textLeft, width: HEADER_TEXT_WIDTH }, textStyle);

@@ -24,7 +24,7 @@ const BLOCK_SPACE = 12;
 const RESULT_HEIGHT = 42;
 /** Strokes are recorded in a box of this width, with the aspect ratio of SIGNATURE_BOX. */
 const STROKE_BOX_WIDTH = 600;
-const STROKE_WIDTH = 4;
+const STROKE_WIDTH = 4.5;
 
 function drawTitle(canvas, { documentType, title, result }) {
   const { pdf, y } = canvas;

@@ -13,7 +13,7 @@ import {
 import { CELL_PADDING, CONTENT_WIDTH, getColumnWidths } from "../pageLayout";
 import { getColor, RULE, toPixels, toTwips } from "./wordStyles";
 
-export const GRID_BORDERS = {
+const GRID_BORDERS = {
   top: RULE,
   bottom: RULE,
   left: RULE,
@@ -36,7 +36,7 @@ export function createCellRun({ text, tone, isBold }) {
   return new TextRun({ text, bold: isBold, color: tone && getColor(tone) });
 }
 
-export function createImageRun({ type = "jpg", data, size, name }) {
+export function createImageRun({ type, data, size, name }) {
   return new ImageRun({
     type,
     data,
@@ -46,7 +46,7 @@ export function createImageRun({ type = "jpg", data, size, name }) {
 }
 
 /** Returns a table whose `rows` keep the given `columnWidths` whatever their content. */
-export function createFixedTable({ columnWidths, rows, borders = TableBorders.NONE, padding }) {
+function createFixedTable({ columnWidths, rows, borders = TableBorders.NONE, padding }) {
   const { horizontal = 0, vertical = 0 } = padding ?? {};
   const widths = columnWidths.map(toTwips);
   return new Table({

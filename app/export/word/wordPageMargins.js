@@ -14,7 +14,8 @@ export function createPageHeader({ logo, companyName, headerText }, createPlaceh
   const logoSize = logo && fitImage(logo, LOGO_BOX);
   const logoWidth = logo ? logoSize.width + LOGO_GAP : 0;
   const logoRun =
-    logo && createImageRun({ data: createPlaceholder(logo), size: logoSize, name: "Logo" });
+    logo &&
+    createImageRun({ type: "jpg", data: createPlaceholder(logo), size: logoSize, name: "Logo" });
   const columns = [
     logo && { width: logoWidth, paragraph: new Paragraph({ children: [logoRun] }) },
     {

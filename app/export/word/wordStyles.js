@@ -1,13 +1,19 @@
 import { BorderStyle } from "docx";
 import { documentColors } from "../../theme";
-import { FONT_SIZES, getCaptionFontSizes } from "../pageLayout";
+import {
+  FONT_SIZES,
+  getCaptionFontSizes,
+  getCaptionIndent,
+  getCompanyFontSize,
+  PIXELS_PER_POINT,
+} from "../pageLayout";
 
 // Present on every client's computer, and it covers Vietnamese.
 const FONT_FAMILY = "Arial";
 const LANGUAGE_TAGS = { en: "en-GB", vi: "vi-VN" };
 
 export const toTwips = (points) => Math.round(points * 20);
-export const toPixels = (points) => (points * 96) / 72;
+export const toPixels = (points) => points * PIXELS_PER_POINT;
 export const getColor = (tone) => documentColors[tone].slice(1);
 
 export const RULE = { style: BorderStyle.SINGLE, size: 4, color: getColor("rule") };
@@ -21,9 +27,11 @@ function createParagraphStyle(id, name, run, paragraph) {
 }
 
 /** Returns the document's styles. Paragraphs name one, which keeps the XML small and editable. */
-export function createWordStyles(language, columnCount) {
-  const captionSizes = getCaptionFontSizes(columnCount);
-  const { title, result, heading, company, body, small } = FONT_SIZES;
+export function createWordStyles({ locale: { language }, companyName }, options) {
+  const captionSizes = getCaptionFontSizes(options.columnCount);
+  const indent = { left: toTwips(getCaptionIndent(options)) };
+  const company = getCompanyFontSize(companyName);
+  const { title, result, heading, body, small } = FONT_SIZES;
   return {
     default: {
       document: {
@@ -63,9 +71,12 @@ export function createWordStyles(language, columnCount) {
       createParagraphStyle("Remark", "Remark", {}, { spacing: { after: toTwips(3), line: 264 } }),
       createParagraphStyle("Photo", "Photo", {}, { alignment: "center" }),
       createParagraphStyle("Caption", "caption", createRunStyle(captionSizes.name, "text", true), {
+        indent,
         spacing: { before: toTwips(3), after: toTwips(1) },
       }),
-      createParagraphStyle("Stamp", "Stamp", createRunStyle(captionSizes.stamp, "textMuted")),
+      createParagraphStyle("Stamp", "Stamp", createRunStyle(captionSizes.stamp, "textMuted"), {
+        indent,
+      }),
     ],
   };
 }

@@ -36,17 +36,17 @@ function createTitle({ documentType, title, result }) {
   ];
 }
 
-function createFields({ fieldTable, coverImage, title }, createPlaceholder) {
+function createFields({ fieldTable, coverImage, title }, fragments) {
   if (!coverImage) return createDataTable(fieldTable);
   const size = fitImage(coverImage, COVER_BOX);
   const tableWidth = CONTENT_WIDTH - size.width - COVER_GAP;
-  const image = createImageRun({ data: createPlaceholder(coverImage), size, name: title });
+  const imageRun = fragments.formatImageRun({ image: coverImage, size, name: title });
   return createColumns(
     [tableWidth, COVER_GAP, size.width],
     [
       { children: [createDataTable(fieldTable, tableWidth), createSpacer(1)] },
       {},
-      { children: [new Paragraph({ children: [image] })] },
+      { children: [fragments.createMarker(`<w:p>${imageRun}</w:p>`)] },
     ],
   );
 }
@@ -88,11 +88,11 @@ function createSignatures([first, second]) {
 }
 
 /** Returns the elements of the first page: title, fields, findings and signatures. */
-export function createSummary(reportDocument, createPlaceholder) {
+export function createSummary(reportDocument, fragments) {
   return [
     ...createTitle(reportDocument),
     createSpacer(12),
-    createFields(reportDocument, createPlaceholder),
+    createFields(reportDocument, fragments),
     ...reportDocument.sections.flatMap(createSection),
     createSpacer(12),
     createSignatures(reportDocument.signatures),

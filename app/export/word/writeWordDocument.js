@@ -1,6 +1,7 @@
 import { Document, Packer } from "docx";
 import { createOfficePackage } from "../archive/createOfficePackage";
 import { PAGE } from "../pageLayout";
+import { createWordFragments } from "./createWordFragments";
 import { createSpacer } from "./wordElements";
 import { createItem } from "./wordItems";
 import { createPageFooter, createPageHeader } from "./wordPageMargins";
@@ -22,11 +23,11 @@ const PAGE_PROPERTIES = {
 /** Writes `reportDocument` as a .docx file at `outputUri`. */
 export async function writeWordDocument(reportDocument, { options, ...output }) {
   const officePackage = createOfficePackage(output);
-  const { createPlaceholder } = officePackage;
+  const fragments = createWordFragments(officePackage);
 
-  const children = createSummary(reportDocument, createPlaceholder);
+  const children = createSummary(reportDocument, fragments);
   for (const [index, item] of reportDocument.items.entries()) {
-    children.push(...createItem(item, { isFirst: index === 0, options, createPlaceholder }));
+    children.push(...createItem(item, { isFirst: index === 0, options, fragments }));
     await output.progress.yieldControl();
   }
   // A body must end in a paragraph, and one of full height could spill onto an empty page.
@@ -37,15 +38,15 @@ export async function writeWordDocument(reportDocument, { options, ...output }) 
     title: reportDocument.title,
     creator: author,
     lastModifiedBy: author,
-    styles: createWordStyles(reportDocument.locale.language, options.columnCount),
+    styles: createWordStyles(reportDocument, options),
     sections: [
       {
         properties: { page: PAGE_PROPERTIES },
-        headers: { default: createPageHeader(reportDocument, createPlaceholder) },
+        headers: { default: createPageHeader(reportDocument, officePackage.createPlaceholder) },
         footers: { default: createPageFooter(reportDocument) },
         children,
       },
     ],
   });
-  await officePackage.write(await Packer.toArrayBuffer(wordDocument));
+  await officePackage.write(await Packer.toArrayBuffer(wordDocument), fragments.patches);
 }

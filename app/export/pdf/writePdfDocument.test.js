@@ -1,0 +1,65 @@
+import { createExportFixture } from "../../../dev/testing/export/createExportFixture";
+import {
+  createExtremeInspection,
+  createTypicalInspection,
+} from "../../../dev/testing/export/sampleInspections";
+import { readPdfFile } from "../../../e2e/support/exportedFiles";
+import { saveRemarks } from "../../database/findings";
+
+async function exportPdf(fixture, options) {
+  return readPdfFile((await fixture.exportReport({ format: "pdf", ...options })).bytes);
+}
+
+describe("a typical inspection", () => {
+  let pdf;
+  beforeAll(async () => {
+    pdf = await exportPdf(await createTypicalInspection("vi"));
+  });
+
+  test("has a bookmark per item", () => {
+    expect(pdf.bookmarks.slice(-2)).toEqual(["1. Thùng carton", "2. Ngoại quan"]);
+  });
+
+  test("numbers every page", () => {
+    expect(pdf.text.match(/Trang \d+ \/ \d+/g)).toEqual([
+      "Trang 1 / 3",
+      "Trang 2 / 3",
+      "Trang 3 / 3",
+    ]);
+  });
+
+  test("embeds the logo and the cover photo only once", () => {
+    expect(pdf.images).toHaveLength(10 + 1);
+  });
+});
+
+test("repeats the header of a defect table on each page that it reaches", async () => {
+  const { pages } = await exportPdf(await createExtremeInspection());
+
+  for (const page of pages.slice(0, 4)) {
+    expect(page).toContain("Item Description Critical Major Minor Photos");
+  }
+});
+
+test("continues the longest remarks on the next page", async () => {
+  const fixture = await createExportFixture();
+  const lines = Array.from({ length: 120 }, (_, index) => `Remark ${index}.`);
+  saveRemarks(fixture.database, fixture.report.id, lines.join("\n"));
+
+  const { text } = await exportPdf(fixture);
+
+  expect(text.match(/Remark \d+\./g)).toEqual(lines);
+});
+
+test("never leaves an item's heading without its first photo", async () => {
+  const fixture = await createExportFixture();
+  const names = ["A", "B", "C", "D", "E", "F"];
+  for (const name of names) await fixture.addPhoto(fixture.addItem(name), "Side");
+
+  const { pages } = await exportPdf(fixture);
+
+  names.forEach((name, index) => {
+    const headingPage = pages.find((page) => page.includes(`${index + 1}. ${name}\n`));
+    expect(headingPage).toContain(`${name}_Side_01`);
+  });
+});

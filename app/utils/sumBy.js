@@ -1,0 +1,3 @@
+export function sumBy(values, getNumber) {
+  return values.reduce((sum, value) => sum + getNumber(value), 0);
+}
