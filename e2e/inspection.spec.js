@@ -1,6 +1,7 @@
 import { CHAIR_REPORT } from "../dev/seed/sampleReports";
 import { readWordFile } from "./support/exportedFiles";
 import { expect, test } from "./support/fixtures";
+import { joinGroup, startGroup } from "./support/groups";
 import {
   addDefects,
   drawSignature,
@@ -10,7 +11,7 @@ import {
 } from "./support/inspectionActions";
 
 const LOT_A = { title: "Lot A", items: [{ name: "Carton" }] };
-const SAMPLED_LOT_A = { ...LOT_A, sampling: CHAIR_REPORT.sampling };
+const PASSED_LOT_A = { ...LOT_A, sampling: CHAIR_REPORT.sampling, result: "pass" };
 
 const getReportCard = (phone) => phone.page.getByTestId("report-card");
 
@@ -53,7 +54,7 @@ test("a plan saved from the calculator leaves the report Pending until Pass is c
 test("six Major defects from the camera turn a passed report's card to FAIL", async ({
   openPhone,
 }) => {
-  const phone = await openPhone({ reports: [{ ...SAMPLED_LOT_A, result: "pass" }] });
+  const phone = await openPhone({ reports: [PASSED_LOT_A] });
   await expect(getReportCard(phone)).toContainText("PASS");
   await phone.openReport("Lot A");
   await phone.tap("Take photos");
@@ -108,19 +109,18 @@ test("a planned shot is missing until it is taken", async ({ openPhone }) => {
   await expect(phone.getText("Shot list · 1 of 1")).toBeVisible();
 });
 
-async function signAsFactory(openPhone) {
-  const phone = await openPhone({ reports: [{ ...SAMPLED_LOT_A, result: "pass" }] });
-  await openResult(phone, "Lot A");
+async function signAsFactory(phone) {
   await getRow(phone, "Factory representative").click();
   await getInput(phone, "Full name").fill("Nguyễn Văn Đức");
   await drawSignature(phone);
   await phone.tap("Save signature");
   await expect(phone.getText("Nguyễn Văn Đức")).toBeVisible();
-  return phone;
 }
 
 test("a signer's name reaches the Word report", async ({ openPhone }) => {
-  const phone = await signAsFactory(openPhone);
+  const phone = await openPhone({ reports: [PASSED_LOT_A] });
+  await openResult(phone, "Lot A");
+  await signAsFactory(phone);
   await phone.tap("Export report");
   await phone.tap("Generate");
   const { bytes } = await phone.receiveSharedFile(() => phone.tap("Share"));
@@ -131,7 +131,9 @@ test("a signer's name reaches the Word report", async ({ openPhone }) => {
 test("changing a count after signing asks first and clears the signature", async ({
   openPhone,
 }) => {
-  const phone = await signAsFactory(openPhone);
+  const phone = await openPhone({ reports: [PASSED_LOT_A] });
+  await openResult(phone, "Lot A");
+  await signAsFactory(phone);
   await getRow(phone, "Sampling plan").click();
   await addDefects(phone, "minor", 1);
   await phone.tap("Clear and continue");
@@ -139,6 +141,23 @@ test("changing a count after signing asks first and clears the signature", async
 
   await expect(phone.getText("PENDING")).toBeVisible();
   await expect(phone.getText("Not signed")).toHaveCount(2);
+});
+
+test("a member's defect withdraws the leader's Pass and signature", async ({ openPhone }) => {
+  const leader = await openPhone({ plan: "pro", reports: [PASSED_LOT_A] });
+  const member = await openPhone();
+  await joinGroup(member, await startGroup(leader));
+  await leader.tap("Back");
+  for (const phone of [leader, member]) await getRow(phone, "Result and defects").click();
+  await signAsFactory(leader);
+  await expect(member.getText("Nguyễn Văn Đức")).toBeVisible();
+
+  await getRow(member, "Sampling plan").click();
+  await addDefects(member, "minor", 1);
+  await member.tap("Clear and continue");
+
+  await expect(leader.getText("PENDING")).toBeVisible();
+  await expect(leader.getText("Not signed")).toHaveCount(2);
 });
 
 test("a search without diacritics opens the exact photo", async ({ openPhone }) => {

@@ -160,11 +160,11 @@ test("read-only copy", async ({ openPhone }) => {
 
 test("search", async ({ openPhone }) => {
   const phone = await openPhone({ reports: [REPORT, MUG_REPORT] });
-  const placeholder = phone.t("search.placeholder");
-  await phone.tap(phone.t("reports.search"));
+  const searchLabel = phone.t("reports.search");
+  await phone.tap(searchLabel);
   await phone.saveScreenshot("search/prompt");
-  await getInput(phone, placeholder).fill("chair");
+  await getInput(phone, searchLabel).fill("chair");
   await phone.saveScreenshot("search/results");
-  await getInput(phone, placeholder).fill("teapot");
+  await getInput(phone, searchLabel).fill("teapot");
   await phone.saveScreenshot("search/no-results");
 });

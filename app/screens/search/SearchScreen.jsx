@@ -57,7 +57,8 @@ export default function SearchScreen({ navigation }) {
       />
       <SearchField
         value={text}
-        placeholder={t("search.placeholder")}
+        placeholder={t("common.search")}
+        accessibilityLabel={t("reports.search")}
         maxLength={MAX_SEARCH_LENGTH}
         autoFocus
         autoCapitalize="none"
