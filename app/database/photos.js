@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, isNull, max, ne } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, isNull, max, ne } from "drizzle-orm";
 import { createUniqueName } from "../domain/fileNames";
 import { getNextPosition, getPositionChanges } from "../domain/ordering";
 import { formatPhotoName } from "../domain/photoNaming";
@@ -58,6 +58,17 @@ export function listReportPhotos(database, reportId, columns = getTableColumns(p
 /** Like `listReportPhotos`, with only the columns that a thumbnail and its badges read. */
 export function listGalleryPhotos(database, reportId) {
   return listReportPhotos(database, reportId, GALLERY_COLUMNS);
+}
+
+/** Returns the report's most recently added photo or video, or undefined. */
+export function getLatestPhoto(database, reportId) {
+  return database.orm
+    .select()
+    .from(photos)
+    .where(and(eq(photos.reportId, reportId), isLivePhoto))
+    .orderBy(desc(photos.createdAt), desc(photos.position))
+    .limit(1)
+    .get();
 }
 
 export function countReportPhotos(database, reportId) {

@@ -6,6 +6,7 @@ import { createItem, deleteItem, renameItem, restoreItem } from "./items";
 import {
   countReportPhotos,
   deletePhotos,
+  getLatestPhoto,
   getNextPhotoName,
   getPhoto,
   insertPhoto,
@@ -282,6 +283,13 @@ describe("lists", () => {
     expect(listGalleryPhotos(database, report.id)[0].defectClass).toBe("major");
     deleteDefect(database, defect.id);
     expect(listGalleryPhotos(database, report.id)[0].defectClass).toBeNull();
+  });
+
+  test("the latest photo is the last one added that is not deleted", () => {
+    addPhoto(carton, "Label", { createdAt: 1 });
+    const expectedPhoto = addPhoto(chair, "Label", { createdAt: 2 });
+    deletePhotos(database, [addPhoto(carton, "Label", { createdAt: 3 }).id]);
+    expect(getLatestPhoto(database, report.id)).toEqual(expectedPhoto);
   });
 
   test("counts leave out deleted photos", () => {
