@@ -1,3 +1,4 @@
+import ApiError, { parseApiError } from "./ApiError";
 import { createAuthorizationHeaders, putFile } from "./putFile";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
@@ -26,5 +27,9 @@ export async function fetchMediaMetadata({ api, signal }, { cloudId, quality }) 
 
 export async function downloadMedia({ api, fileSystem, getToken }, { cloudId, quality, uri }) {
   const url = api.getUri({ url: getMediaPath(cloudId), params: { quality } });
-  await fileSystem.download({ url, uri, headers: createAuthorizationHeaders(getToken) });
+  try {
+    await fileSystem.download({ url, uri, headers: createAuthorizationHeaders(getToken) });
+  } catch ({ status, message }) {
+    throw status ? parseApiError(status, null) : new ApiError({ code: "network_error", message });
+  }
 }

@@ -135,6 +135,7 @@ test("a removed member's unsent photo is sent after joining again", async () => 
 test("the leader leaving closes the group and keeps the leader's copy editable", async () => {
   const { leader, member, group, reportId } = await openGroup();
   await leader.api.post(`/groups/${group.id}/leave`);
+  await leader.engine.syncScope(reportId);
   await waitUntilReadOnly(member, reportId);
   await waitFor(() => expect(leader.status.scopes[reportId].isGroupActive).toBe(false));
   expect(updateReport(leader.database, reportId, { po: "4512" }).po).toBe("4512");

@@ -1,4 +1,3 @@
-import ApiError from "../api/ApiError";
 import { getRow } from "../database/applyLocalChange";
 import { getScopeId } from "../database/entities";
 import {
@@ -15,7 +14,6 @@ import {
 import { isGroupActive } from "../database/syncScopes";
 import { yieldToEventLoop } from "../utils/yieldToEventLoop";
 import { downloadFile } from "./downloadFile";
-import SyncError from "./SyncError";
 import { canConnect, listScopesByPriority } from "./syncPolicy";
 import { uploadFile } from "./uploadFile";
 
@@ -81,9 +79,7 @@ function handleFailure(context, transfer, error) {
     context.outdatedScopeIds.add(scopeId);
     context.requestRowSync();
   }
-  // A native transfer's errors carry the platform's own codes, which the app cannot translate.
-  const isCodeKnown = error instanceof ApiError || error instanceof SyncError;
-  const code = isCodeKnown ? error.code : "network_error";
+  const code = error.code ?? "unknown";
   const retryState = REFUSAL_CODES.includes(code) ? "refused" : "waiting";
   database.runTransaction(() => {
     const failure = { entity, entityId: row.id, scopeId, stage: direction, code, retryState };

@@ -16,7 +16,9 @@ jest.mock("../../api/backup");
 const PHOTOS = [{ description: "Side view" }, { description: "Label" }];
 const REPORT = { title: "Lot A", items: [{ name: "Carton", photos: PHOTOS }] };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
 
 function ScreenWithEngine() {
   return (

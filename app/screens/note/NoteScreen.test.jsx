@@ -8,7 +8,10 @@ import NoteScreen from "./NoteScreen";
 const NOTE_ID = "note-1";
 
 const renderNote = () => renderScreen(NoteScreen, { params: { noteId: NOTE_ID } });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
 const typeBody = (text) => fireEvent.changeText(screen.getByLabelText("Note text"), text);
 
 async function attachDocument({ switches }, content) {
