@@ -1,6 +1,6 @@
 import { drizzle } from "drizzle-orm/sql-js";
 import { createStore, get, set } from "idb-keyval";
-import initializeSqlJs from "sql.js/dist/sql-wasm-browser";
+import initializeSqlJs from "sql.js/dist/sql-wasm-browser.js";
 
 const SAVE_DELAY_MS = 100;
 const ENABLE_FOREIGN_KEYS = "PRAGMA foreign_keys = ON";

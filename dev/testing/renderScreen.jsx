@@ -76,6 +76,8 @@ export async function renderScreen(Component, options = {}) {
         </AccountContext>
       </NavigationContainer>
     </AppProviders>,
+    // A string outside <Text> crashes on a phone, while a browser shows it.
+    { unstable_validateStringsRenderedWithinText: true },
   );
   // Icons load their font, and effects start their first reads, in microtasks.
   await act(async () => {});
