@@ -6,8 +6,8 @@ import Icon from "./Icon";
 import styles from "./PhotoThumbnail.styles";
 
 /**
- * The thumbnail of a photo or photo attachment, sized by `style`, with `children` on top. A video,
- * or a photo whose file is not on this phone, shows an icon.
+ * The thumbnail of a photo or photo attachment, sized by `style`, with `children` on top. A video
+ * shows its first frame. A file that is not on this phone shows an icon.
  */
 export default function PhotoThumbnail({ photo, contentFit = "cover", style, children }) {
   const { uri, isMissing } = useRenditionUri(photo, "thumbnail");

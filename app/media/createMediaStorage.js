@@ -59,20 +59,27 @@ export function createMediaStorage({ accountId, fileSystem, imageProcessor }) {
     const uri = getUri(getRenditionPath(photo, size));
     const mediumUri = size === "thumbnail" ? findRendition(photo, "medium") : null;
     const temporaryUri = `${uri}.tmp`;
-    await imageProcessor.transformImage({
+    const request = {
       sourceUri: mediumUri ?? getUri(getCurrentPath(photo)),
       outputUri: temporaryUri,
       ...RENDITIONS[size],
-    });
+    };
+    if (photo.kind === "video" && !mediumUri) await imageProcessor.extractVideoFrame(request);
+    else await imageProcessor.transformImage(request);
     await fileSystem.move(temporaryUri, uri);
     return uri;
   }
 
-  /** Resolves to the URI of the rendition, building it first if it is missing. */
-  async function ensureRendition(photo, size) {
+  /**
+   * Resolves to the URI of the rendition, building it first if it is missing. A video's is its
+   * first frame. Resolves to null if `signal` was aborted before the build's turn came.
+   */
+  async function ensureRendition(photo, size, { signal } = {}) {
     return (
       findRendition(photo, size) ??
-      runInQueue(() => findRendition(photo, size) ?? writeRendition(photo, size))
+      runInQueue(() =>
+        signal?.aborted ? null : (findRendition(photo, size) ?? writeRendition(photo, size)),
+      )
     );
   }
 
