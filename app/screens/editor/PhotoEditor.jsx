@@ -11,7 +11,7 @@ import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useServices from "../../hooks/useServices";
 import { findUnsupportedCharacter } from "../../media/labelFont";
 import { savePhotoEdit } from "../../media/savePhotoEdit";
-import { showToast } from "../../stores/showToast";
+import { hideToast, showToast } from "../../stores/showToast";
 import EditorCanvas from "./EditorCanvas";
 import EditorHeader from "./EditorHeader";
 import ToolOptions from "./ToolOptions";
@@ -41,6 +41,7 @@ export default function PhotoEditor({ source }) {
   });
 
   async function saveEdit() {
+    hideToast();
     setIsSaving(true);
     try {
       await savePhotoEdit(
