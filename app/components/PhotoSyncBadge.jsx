@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getPendingVariants } from "../database/fileTransfers";
-import useSyncEngine from "../hooks/useSyncEngine";
+import useSyncRetry from "../hooks/useSyncRetry";
 import { getCurrentPath } from "../media/createMediaStorage";
 import { useSyncStore } from "../stores/syncStore";
 import { tones } from "../theme";
@@ -34,7 +34,7 @@ function getBadgeState(photo, role) {
  */
 export default function PhotoSyncBadge({ photo, isInline = false }) {
   const { t } = useTranslation();
-  const engine = useSyncEngine();
+  const retrySync = useSyncRetry();
   const role = useSyncStore((store) => store.scopes[photo.reportId]?.role);
   const state = getBadgeState(photo, role);
   if (!state) return null;
@@ -43,7 +43,7 @@ export default function PhotoSyncBadge({ photo, isInline = false }) {
   const label = t(`backup.badge.${state}`);
   if (isInline && state === "failed") {
     return (
-      <SyncLabel icon={icon} tone={tone} label={t("backup.badge.retry")} onPress={engine.retry} />
+      <SyncLabel icon={icon} tone={tone} label={t("backup.badge.retry")} onPress={retrySync} />
     );
   }
   if (isInline) return <SyncLabel icon={icon} tone={tone} label={label} />;

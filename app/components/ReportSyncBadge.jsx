@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import useScopeStatus from "../hooks/useScopeStatus";
-import useSyncEngine from "../hooks/useSyncEngine";
+import useSyncRetry from "../hooks/useSyncRetry";
 import SyncLabel from "./SyncLabel";
 
 const APPEARANCES = {
@@ -23,7 +23,7 @@ function getStateLabel(t, { state, isGroupActive, unsentFileCount, missingFileCo
 /** Where a report is stored and what is on its way. It reads the sync store, not the database. */
 export default function ReportSyncBadge({ reportId, canRetry = true }) {
   const { t } = useTranslation();
-  const engine = useSyncEngine();
+  const retrySync = useSyncRetry();
   const status = useScopeStatus(reportId);
   if (!status) {
     return (
@@ -42,7 +42,7 @@ export default function ReportSyncBadge({ reportId, canRetry = true }) {
     <SyncLabel
       {...APPEARANCES[status.state]}
       label={label}
-      onPress={isRetryShown ? engine.retry : undefined}
+      onPress={isRetryShown ? retrySync : undefined}
       {...groupProps}
     />
   );

@@ -12,7 +12,7 @@ import {
 } from "drizzle-orm";
 import { ENTITIES } from "./entities";
 import { PENDING_TRANSFER_CONDITION, photos } from "./schema/reportTables";
-import { changeEvents, syncFailures } from "./schema/syncTables";
+import { changeEvents, syncFailures, syncScopes } from "./schema/syncTables";
 
 /** The entities whose rows own files. */
 export const FILE_ENTITIES = ["photo", "attachment"];
@@ -120,15 +120,19 @@ export function updateFileFields(database, entity, id, fields) {
   database.markChanged(table);
 }
 
-/** Returns uploads that a restart interrupted to the queue. */
-export function resetInterruptedUploads(database, scopeIds) {
+/** Clears the "uploading" state that a killed process left. No upload may be running. */
+export function resetInterruptedUploads(database) {
+  const enrolledScopeIds = database.orm.select({ id: syncScopes.id }).from(syncScopes);
   for (const entity of FILE_ENTITIES) {
     const { table } = ENTITIES[entity];
-    const isPending = createPendingCondition(database, table, "upload", scopeIds);
-    database.orm
-      .update(table)
-      .set({ syncState: "local" })
+    const isPending = createPendingCondition(database, table, "upload", enrolledScopeIds);
+    const interruptedRows = database.orm
+      .select({ id: table.id })
+      .from(table)
       .where(and(isPending, eq(table.syncState, "uploading")))
-      .run();
+      .all();
+    for (const { id } of interruptedRows) {
+      updateFileFields(database, entity, id, { syncState: "local" });
+    }
   }
 }

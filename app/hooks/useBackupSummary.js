@@ -5,6 +5,7 @@ import { photos, reports } from "../database/schema/reportTables";
 import { syncScopes } from "../database/schema/syncTables";
 import { useSyncStore } from "../stores/syncStore";
 import { joinDetails } from "../utils/text";
+import useAccountContext from "./useAccountContext";
 import useFormatters from "./useFormatters";
 import useIsOnline from "./useIsOnline";
 import useLiveQuery from "./useLiveQuery";
@@ -31,6 +32,7 @@ function getPhase({ backup, backupState, errorCode, isPlanRequired }, { isOnline
 export default function useBackupSummary() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const { accountId } = useAccountContext();
   const status = useSyncStore();
   const isOnline = useIsOnline();
   const ownReports = useLiveQuery(listOwnReports, [], [reports, syncScopes]);
@@ -40,7 +42,8 @@ export default function useBackupSummary() {
   const unsentReports = ownReports.filter(
     ({ id }) => !scopes[id] || hasUnsentData(scopes[id]) || scopes[id].state === "failed",
   );
-  const phase = getPhase(status, { isOnline, isBehind: unsentReports.length > 0 });
+  const isBehind = unsentReports.length > 0 || !scopes[accountId];
+  const phase = getPhase(status, { isOnline, isBehind });
   const totalCount = Math.max(photoCount, backup.unsentPhotoCount);
   const sentCount = totalCount - backup.unsentPhotoCount;
   const isInProgress = ["queued", "uploading", "failed"].includes(phase);

@@ -3,12 +3,12 @@ import { getOriginalPath } from "./createMediaStorage";
 
 /**
  * Copies the file at `sourceUri` into the account's storage and returns its new attachment row.
- * A photo is re-encoded upright and without EXIF, and reduced to `maxDimension` if that is given.
+ * A photo is re-encoded upright and without EXIF.
  * `noteId` is null for the company logo.
  */
 export async function saveAttachment(
   { database, mediaStorage, fileSystem, imageProcessor },
-  { sourceUri, kind, name, noteId = null, maxDimension },
+  { sourceUri, kind, name, noteId = null },
 ) {
   const id = database.createId();
   const originalPath = getOriginalPath({ id, kind });
@@ -16,7 +16,7 @@ export async function saveAttachment(
 
   async function writeFile() {
     if (kind === "photo") {
-      return imageProcessor.transformImage({ sourceUri, outputUri, maxDimension });
+      return imageProcessor.transformImage({ sourceUri, outputUri });
     }
     await fileSystem.copy(sourceUri, outputUri);
     return { width: null, height: null };

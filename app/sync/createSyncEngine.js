@@ -1,7 +1,6 @@
 import { fetchRestorableScopes } from "../api/backup";
 import { requestBackup, setBackupAutomatic } from "../database/backupState";
 import { requeueRejectedCreates } from "../database/enrolment";
-import { resetInterruptedUploads } from "../database/fileTransfers";
 import { attachments } from "../database/schema/accountTables";
 import { photos, reports } from "../database/schema/reportTables";
 import {
@@ -11,7 +10,6 @@ import {
   syncScopes,
 } from "../database/schema/syncTables";
 import { markAllTransfersDue } from "../database/syncFailures";
-import { listSyncScopes } from "../database/syncScopes";
 import { createTaskQueue } from "../utils/createTaskQueue";
 import { deleteCloudCopy, hasCloudOnlyData, recordBackupProgress } from "./backup";
 import { createScopeSocket } from "./createScopeSocket";
@@ -86,10 +84,15 @@ export function createSyncEngine({ onStatusChange, onUnauthorized, ...services }
 
   function publishStatus() {
     const status = getSyncStatus(context);
-    recordBackupProgress(database, status.backup);
     state.hasActiveGroup = Object.values(status.scopes).some((scope) => scope.isGroupActive);
     socket.setOpen(isLive());
     onStatusChange(status);
+    try {
+      recordBackupProgress(database, status.backup);
+    } catch (error) {
+      // A full disk must not end the app from a timer. The next status repeats the write.
+      console.warn("Recording the backup's progress failed", error);
+    }
   }
 
   function pauseForSignIn() {
@@ -184,8 +187,6 @@ export function createSyncEngine({ onStatusChange, onUnauthorized, ...services }
     socket.setOpen(false);
   }
 
-  const scopeIds = listSyncScopes(database).map((scope) => scope.id);
-  resetInterruptedUploads(database, scopeIds);
   publishStatus();
 
   return {
@@ -201,7 +202,7 @@ export function createSyncEngine({ onStatusChange, onUnauthorized, ...services }
     deleteCloudCopy: () => deleteCloudCopy(context),
     enrolReport: (reportId) => commands.enrolReport(context, reportId),
     syncScope: (scopeId) => commands.syncScope(context, scopeId),
-    purgeDeleted: (purgedScopeIds) => commands.purgeDeleted(context, purgedScopeIds),
+    purgeDeleted: (scopeIds) => commands.purgeDeleted(context, scopeIds),
     discardReportCopy: (reportId) => commands.discardReportCopy(context, reportId),
   };
 }

@@ -8,7 +8,13 @@ import { syncScopeRows } from "./syncRows";
 
 /** Pushes and pulls `scopeId` now, also while automatic backup is off. */
 export async function syncScope(context, scopeId) {
-  await syncScopeRows(context, scopeId, { shouldSend: true });
+  try {
+    await syncScopeRows(context, scopeId, { shouldSend: true });
+  } catch (error) {
+    // The worker takes the scope over, with its retry schedule.
+    context.requestRowSync();
+    throw error;
+  }
 }
 
 /** Stores a scope that the server returned on starting or joining a group, and syncs it. */

@@ -4,6 +4,7 @@ import {
   countPendingTransfers,
   findReadyTransfer,
   getPendingVariants,
+  resetInterruptedUploads,
   updateFileFields,
 } from "../database/fileTransfers";
 import {
@@ -117,6 +118,7 @@ async function runTransfer(context, transfer) {
 export async function transferFiles(context, { direction, isRetry }) {
   const { database } = context;
   if (isRetry) markWaitingTransfersDue(database, direction);
+  if (isRetry && direction === "upload") resetInterruptedUploads(database);
   let failureCount = 0;
   let transfer = findNextTransfer(context, direction);
   while (transfer) {

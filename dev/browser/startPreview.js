@@ -17,6 +17,13 @@ async function loadCanvasKit() {
   globalThis.CanvasKit = await globalThis.CanvasKitInit();
 }
 
+/** A multiline TextInput grows with its text on a phone, and a textarea only with this rule. */
+function enableTextAreaGrowth() {
+  const style = document.createElement("style");
+  style.textContent = "textarea { field-sizing: content; }";
+  document.head.append(style);
+}
+
 /** Switches that last as long as the tab, and follow the browser's connection. */
 function createBrowserSwitches() {
   const switches = createDeviceSwitches(JSON.parse(sessionStorage.getItem(SWITCHES_KEY)) ?? {});
@@ -33,6 +40,7 @@ function createBrowserSwitches() {
 export async function startPreview() {
   const { apiBaseUrl = getDevApiBaseUrl(window.location.hostname), isSeedDisabled } =
     window.previewOptions ?? {};
+  enableTextAreaGrowth();
   const switches = createBrowserSwitches();
   const writeTracker = createWriteTracker();
   const [services] = await Promise.all([

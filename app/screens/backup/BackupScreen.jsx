@@ -12,6 +12,7 @@ import useBackupSummary from "../../hooks/useBackupSummary";
 import useErrorMessage from "../../hooks/useErrorMessage";
 import useStartBackup from "../../hooks/useStartBackup";
 import useSyncEngine from "../../hooks/useSyncEngine";
+import useSyncRetry from "../../hooks/useSyncRetry";
 import useWrite from "../../hooks/useWrite";
 import { useSyncStore } from "../../stores/syncStore";
 import BackupStatusCard from "./BackupStatusCard";
@@ -24,6 +25,7 @@ export default function BackupScreen() {
   const runWrite = useWrite();
   const getErrorMessage = useErrorMessage();
   const startBackup = useStartBackup();
+  const retrySync = useSyncRetry();
   const summary = useBackupSummary();
   const backupState = useSyncStore((state) => state.backupState);
 
@@ -45,7 +47,7 @@ export default function BackupScreen() {
           tone="danger"
           message={getErrorMessage({ code: summary.failureCode })}
           actionLabel={t("common.retry")}
-          onAction={() => runWrite(engine.retry)}
+          onAction={retrySync}
         />
       ) : null}
       <UnsentReportList reports={summary.unsentReports} />

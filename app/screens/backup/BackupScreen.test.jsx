@@ -17,7 +17,9 @@ const PHOTOS = [{ description: "Side view" }, { description: "Label" }];
 const REPORT = { title: "Lot A", items: [{ name: "Carton", photos: PHOTOS }] };
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  // The handler's promise is not awaited: it can be waiting for a dialog.
+  await act(async () => void fireEvent.press(button));
 }
 
 function ScreenWithEngine() {
@@ -112,7 +114,6 @@ test("warns before deleting a cloud copy that this phone has not restored", asyn
   await pressButton(/Delete cloud copy/);
   expect(await screen.findByText("Some of your work is only in the cloud")).toBeTruthy();
   await pressButton("Cancel");
-  await act(async () => {});
   expect(deleteBackup).not.toHaveBeenCalled();
   expect(listSyncScopes(database)).toHaveLength(2);
 });

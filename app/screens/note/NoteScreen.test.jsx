@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { listAttachments } from "../../database/attachments";
 import { getNote } from "../../database/notes";
@@ -9,7 +9,9 @@ const NOTE_ID = "note-1";
 
 const renderNote = () => renderScreen(NoteScreen, { params: { noteId: NOTE_ID } });
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  // The handler's promise is not awaited: it can be waiting for a dialog.
+  await act(async () => void fireEvent.press(button));
 }
 
 const typeBody = (text) => fireEvent.changeText(screen.getByLabelText("Note text"), text);
