@@ -91,11 +91,13 @@ test("video", async ({ openPhone }) => {
 
 test("blocked states", async ({ openPhone }) => {
   const phone = await openSeededCamera(openPhone, { cameraPermission: "denied" });
+  await expect(phone.getText(phone.t("capture.permission.title"))).toBeVisible();
   await phone.saveScreenshot("capture/denied");
 
   await phone.tap(phone.t("common.close"));
   await phone.setSwitches({ cameraPermission: "granted", hasCameraMountError: true });
   await phone.tap(phone.t("common.takePhotos"));
+  await expect(phone.getText(phone.t("capture.unavailable.title"))).toBeVisible();
   await phone.saveScreenshot("capture/unavailable");
 });
 

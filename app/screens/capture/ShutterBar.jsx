@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import AppText from "../../components/AppText";
 import Icon from "../../components/Icon";
 import PhotoThumbnail from "../../components/PhotoThumbnail";
 import Touchable from "../../components/Touchable";
 import { colors } from "../../theme";
 import styles from "./ShutterBar.styles";
+
+const TALL_SCREEN_HEIGHT = 800;
 
 /** The last photo, the shutter, and the button that enters and leaves defect mode. */
 export default function ShutterBar({
@@ -21,10 +23,11 @@ export default function ShutterBar({
   onOpenGallery,
 }) {
   const { t } = useTranslation();
+  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
   const videoLabel = t(isRecording ? "capture.stopAndSave" : "capture.startRecording");
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isTallScreen && styles.tallBar]}>
       <Touchable
         accessibilityLabel={t("capture.openGallery", { count: photoCount })}
         disabled={isLocked}

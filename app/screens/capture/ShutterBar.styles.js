@@ -2,14 +2,16 @@ import { StyleSheet } from "react-native";
 import { colors, radii } from "../../theme";
 
 export default StyleSheet.create({
+  // Anchored to the bottom, so that the shutter stays under the thumb when defect mode adds a row.
   bar: {
-    flexGrow: 1,
+    marginTop: "auto",
     minHeight: 100,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
     paddingHorizontal: 36,
   },
+  tallBar: { minHeight: 140 },
   sideButton: {
     minWidth: 56,
     minHeight: 56,
