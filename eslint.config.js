@@ -16,7 +16,7 @@ const LAYERS = [
   ["utils", "i18n", "theme.js"],
 ];
 
-const TEST_FILES = ["**/*.test.{js,jsx}", "**/testing/**", "**/fixtures/**"];
+const TEST_FILES = ["**/*.test.{js,jsx}", "dev/documents/**", "**/testing/**", "**/fixtures/**"];
 
 const getAppPaths = (names) => names.map((name) => `./app/${name}`);
 
