@@ -1,4 +1,5 @@
 import { listReportPhotos } from "../database/photos";
+import { photos as photoTable } from "../database/schema/reportTables";
 import { sumBy } from "../utils/sumBy";
 import { DEFAULT_EXPORT_OPTIONS, getDocumentQuality, isPhotoInDocument } from "./exportOptions";
 import {
@@ -7,6 +8,8 @@ import {
   MAX_ARCHIVE_BYTES,
   MAX_EMAIL_BYTES,
 } from "./sizeLimits";
+
+const ESTIMATE_COLUMNS = { kind: photoTable.kind, byteSize: photoTable.byteSize };
 
 const TYPICAL_BYTES = {
   email: EMAIL_STEPS.at(-1).typicalBytes,
@@ -22,7 +25,7 @@ function estimatePhotoBytes({ byteSize }, quality) {
 
 /** Returns `{ byteSize, isPossible }` for each photo quality, from the database alone. */
 export function estimateExportSizes(database, reportId, { options, isZip = false }) {
-  const rows = listReportPhotos(database, reportId);
+  const rows = listReportPhotos(database, reportId, ESTIMATE_COLUMNS);
   const photos = rows.filter(({ kind }) => kind === "photo");
   const videos = rows.filter(({ kind }) => kind === "video");
   const completeOptions = { ...DEFAULT_EXPORT_OPTIONS, ...options };

@@ -13,7 +13,12 @@ import { DEFAULT_EXPORT_OPTIONS } from "./exportOptions";
 import { getMediaBytes, prepareMedia } from "./images/prepareMedia";
 import { createReportDocument } from "./model/createReportDocument";
 import { readReportData } from "./model/readReportData";
-import { estimateOverheadBytes, MAX_ARCHIVE_BYTES, MAX_EMAIL_BYTES } from "./sizeLimits";
+import {
+  estimateOverheadBytes,
+  isDiskFull,
+  MAX_ARCHIVE_BYTES,
+  MAX_EMAIL_BYTES,
+} from "./sizeLimits";
 
 // The writers' libraries are megabytes of code, so each is evaluated when it is first used.
 const WRITER_LOADERS = {
@@ -22,9 +27,6 @@ const WRITER_LOADERS = {
   pdf: () => require("./pdf/writePdfDocument").writePdfDocument,
   zip: () => require("./writeReportZip").writeReportZip,
 };
-
-/** Below this much free space, a failed write is attributed to a full disk. */
-const MIN_FREE_BYTES = 10e6;
 
 /** Refuses, before anything is written, a file that is too large for its format or the disk. */
 function checkCapacity(fileSystem, mediaEntries, isZip) {
@@ -41,7 +43,7 @@ function checkCapacity(fileSystem, mediaEntries, isZip) {
 }
 
 function classifyError(error, fileSystem) {
-  if (error instanceof ExportError || fileSystem.getFreeBytes() >= MIN_FREE_BYTES) return error;
+  if (error instanceof ExportError || !isDiskFull(fileSystem)) return error;
   return new ExportError("diskFull", "A write failed on a full disk", { cause: error });
 }
 

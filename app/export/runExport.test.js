@@ -92,6 +92,18 @@ describe("a finished export", () => {
     expect((await readWordFile(bytes)).text).toContain("1. Carton_Top_01");
   });
 
+  test("skips and names a photo whose image data is damaged", async () => {
+    const fixture = await createFixture();
+    const uri = fixture.mediaStorage.getUri(fixture.photos[0].originalPath);
+    await fixture.fileSystem.writeBytes(
+      uri,
+      (await fixture.fileSystem.readBytes(uri)).slice(0, 2000),
+    );
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+
+    expect((await fixture.exportReport()).skippedNames).toEqual(["Carton_Front_01"]);
+  });
+
   test("neither decodes nor reads an original at the default quality", async () => {
     const fixture = await createFixture();
     for (const photo of fixture.photos) await fixture.mediaStorage.prepareRenditions(photo);

@@ -3,6 +3,9 @@ export const MAX_EMAIL_BYTES = 20e6;
 /** jszip writes no zip64 records and corrupts an archive over 4 GB without an error. */
 export const MAX_ARCHIVE_BYTES = 3.5e9;
 
+/** Below this much free space, a failed write is attributed to a full disk. */
+const MIN_FREE_BYTES = 10e6;
+
 /** Sizes that "Fit in an e-mail" tries in order. `typicalBytes` is for a detailed 4:3 photo. */
 export const EMAIL_STEPS = [
   { maxDimension: 1024, quality: 0.65, typicalBytes: 100e3 },
@@ -10,6 +13,10 @@ export const EMAIL_STEPS = [
   { maxDimension: 640, quality: 0.55, typicalBytes: 38e3 },
   { maxDimension: 480, quality: 0.5, typicalBytes: 22e3 },
 ];
+
+export function isDiskFull(fileSystem) {
+  return fileSystem.getFreeBytes() < MIN_FREE_BYTES;
+}
 
 /** Returns an upper estimate of a document's bytes besides its photos: text, fonts and the logo. */
 export function estimateOverheadBytes(photoCount) {

@@ -1,19 +1,9 @@
-import { createUniqueName, sanitizeFileName } from "../domain/fileNames";
+import { sanitizeFileName } from "../domain/fileNames";
 import { getPhotoFileName } from "../domain/photoNaming";
-import { createComparisonKey } from "../utils/text";
 import { writeZipArchive } from "./archive/writeZipArchive";
+import { createNameAllocator } from "./createNameAllocator";
 import { readJpegWithoutMetadata } from "./images/jpegFile";
 import { getClockDate } from "./model/photoStamps";
-
-/** Returns a function that sanitizes a name and makes it differ from the earlier ones. */
-function createNameAllocator() {
-  const takenKeys = new Set();
-  return function allocateName(text) {
-    const name = createUniqueName(sanitizeFileName(text), (key) => takenKeys.has(key));
-    takenKeys.add(createComparisonKey(name));
-    return name;
-  };
-}
 
 /** Writes the document file, and the photos and videos in a subdirectory per item. */
 export async function writeReportZip(
@@ -32,20 +22,20 @@ export async function writeReportZip(
   }
 
   function createItemEntries(item) {
-    const itemPath = `${directoryName}/${allocateItemName(item.name)}`;
+    const itemPath = `${directoryName}/${allocateItemName(sanitizeFileName(item.name))}`;
     // Two group members can give one name to different photos before their phones sync.
     const allocatePhotoName = createNameAllocator();
     return mediaEntries
       .filter(({ photo }) => photo.itemId === item.id)
-      .map(({ photo, file }) =>
-        createEntry(
-          `${itemPath}/${getPhotoFileName({ ...photo, name: allocatePhotoName(photo.name) })}`,
-          getClockDate(photo) ?? now,
+      .map(({ photo, file }) => {
+        const name = allocatePhotoName(sanitizeFileName(photo.name));
+        const readFile = () =>
           photo.kind === "photo"
-            ? () => readJpegWithoutMetadata(fileSystem, file.uri)
-            : () => fileSystem.readBytes(file.uri),
-        ),
-      );
+            ? readJpegWithoutMetadata(fileSystem, file.uri)
+            : fileSystem.readBytes(file.uri);
+        const path = `${itemPath}/${getPhotoFileName({ ...photo, name })}`;
+        return createEntry(path, getClockDate(photo) ?? now, readFile);
+      });
   }
 
   const entries = [

@@ -23,11 +23,11 @@ const PHOTO_CELL_STYLE = {
   alignment: { horizontal: "left", vertical: "bottom", wrapText: true, indent: 1 },
 };
 
-function createCaption({ caption, classCell, stamps }) {
+function createCaption({ caption, classCell, classSuffix, stamps }) {
   const richText = [
     { text: escapeText(caption), font: CAPTION_FONT },
     classCell && {
-      text: ` · ${classCell.text}`,
+      text: classSuffix,
       font: createFont({ ...classCell, size: CAPTION_FONT_SIZE }),
     },
     ...getStampLines(stamps, COLUMN_COUNT).map((line) => ({ text: `\n${line}`, font: STAMP_FONT })),
@@ -59,7 +59,7 @@ function addPhotoRow(workbook, sheet, { cells, imageHeight }) {
     });
     return height;
   });
-  setRowHeight(row, IMAGE_PADDING + imageHeight + Math.max(...captionHeights));
+  setRowHeight(row, 2 * IMAGE_PADDING + imageHeight + Math.max(...captionHeights));
 }
 
 function addLine(sheet, cell) {

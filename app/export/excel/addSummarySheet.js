@@ -29,7 +29,7 @@ function addLine(sheet, cell) {
   setRowHeight(row, setSpan(row, cell));
 }
 
-function addGap(sheet, height = 10) {
+function addGap(sheet, height = 8) {
   sheet.addRow([]).height = height;
 }
 

@@ -58,7 +58,12 @@ export function addPhotoTableSheet(workbook, { items, locale: { t, cells } }, op
     header: cells.createHeader(...columns.map(({ key }) => key)),
     rows: photos.map((photo) => columns.map(({ getCell }) => getCell(photo) ?? EMPTY_CELL)),
   };
-  const sheet = addTableSheet(workbook, t("document.photos"), table, THUMBNAIL_BOX.height + 1);
+  const sheet = addTableSheet(
+    workbook,
+    t("document.photos"),
+    table,
+    THUMBNAIL_BOX.height + THUMBNAIL_PADDING,
+  );
   const thumbnailColumn = columns.findIndex(({ key }) => key === "photo") + 1;
   photos.forEach(({ image }, index) => {
     const size = fitImage(image, THUMBNAIL_BOX);

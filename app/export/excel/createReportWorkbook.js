@@ -1,7 +1,7 @@
 // The package's main file replaces the global Promise.
 import ExcelJS from "exceljs/dist/exceljs.bare.min.js";
-import { createUniqueName } from "../../domain/fileNames";
-import { createComparisonKey, joinDetails, normalizeText } from "../../utils/text";
+import { joinDetails, normalizeText } from "../../utils/text";
+import { createNameAllocator } from "../createNameAllocator";
 import { truncateText } from "../model/documentText";
 import { EMUS_PER_POINT, PIXELS_PER_POINT } from "../pageLayout";
 
@@ -43,14 +43,12 @@ export function createReportWorkbook(reportDocument, createPlaceholder) {
   workbook.title = reportDocument.title;
   workbook.creator = reportDocument.companyName || "Lotmark";
   workbook.lastModifiedBy = workbook.creator;
-  const takenNameKeys = new Set([RESERVED_SHEET_NAME]);
+  const allocateSheetName = createNameAllocator([RESERVED_SHEET_NAME]);
   const headerFooter = createHeaderFooter(reportDocument);
 
   /** Adds a sheet that prints one page wide. Its first row stays in view and repeats in print. */
   function addSheet(title, { columnWidths, orientation = "portrait", hasHeaderRow = true }) {
-    const name = createUniqueName(formatSheetName(title), (key) => takenNameKeys.has(key));
-    takenNameKeys.add(createComparisonKey(name));
-    const sheet = workbook.addWorksheet(name, {
+    const sheet = workbook.addWorksheet(allocateSheetName(formatSheetName(title)), {
       views: [{ showGridLines: false, ...(hasHeaderRow && { state: "frozen", ySplit: 1 }) }],
       headerFooter,
       pageSetup: {

@@ -7,7 +7,7 @@ export const BODY_FONT_SIZE = 10;
 const MAX_ROW_HEIGHT = 409;
 /** Older versions of Excel show a longer cell in the text format as "####". */
 const MAX_TEXT_FORMAT_LENGTH = 255;
-const ROW_PADDING = 7;
+const ROW_PADDING = 5;
 const LINE_SPACING = 1.3;
 
 export const getColor = (tone) => ({ argb: `FF${documentColors[tone].slice(1)}` });

@@ -1,7 +1,7 @@
 import { getCurrentPath } from "../../media/createMediaStorage";
 import { sumBy } from "../../utils/sumBy";
 import { getDocumentQuality, isPhotoInDocument } from "../exportOptions";
-import { estimateOverheadBytes, MAX_EMAIL_BYTES } from "../sizeLimits";
+import { estimateOverheadBytes, isDiskFull, MAX_EMAIL_BYTES } from "../sizeLimits";
 import { createImageSource } from "./createImageSource";
 import { fitImagesInEmail } from "./fitImagesInEmail";
 
@@ -50,6 +50,17 @@ export async function prepareMedia(
   const quality = options.quality === "email" ? "standard" : options.quality;
   const documentQuality = getDocumentQuality(quality, isZip);
 
+  /** Resolves to null for a file that cannot be decoded, so that one does not block the report. */
+  async function findImage(photo, imageQuality) {
+    try {
+      return await imageSource.getImage(photo, imageQuality);
+    } catch (error) {
+      if (isDiskFull(services.fileSystem)) throw error;
+      console.warn(`The export skips photo ${photo.id}`, error);
+      return null;
+    }
+  }
+
   async function prepareEntry(photo) {
     if (!mediaStorage.hasCurrentFile(photo)) return null;
     if (photo.kind === "video") {
@@ -58,8 +69,8 @@ export async function prepareMedia(
       return { photo, image: null, file };
     }
     const isInDocument = isPhotoInDocument(photo, options);
-    const image = isInDocument ? await imageSource.getImage(photo, documentQuality) : null;
-    const file = isZip ? await imageSource.getImage(photo, quality) : null;
+    const image = isInDocument ? await findImage(photo, documentQuality) : null;
+    const file = isZip ? await findImage(photo, quality) : null;
     return (isInDocument && !image) || (isZip && !file) ? null : { photo, image, file };
   }
 
@@ -75,6 +86,6 @@ export async function prepareMedia(
   if (options.quality === "email") await reduceForEmail(entries, { imageSource, progress });
 
   const hasLogo = logoAttachment && mediaStorage.hasCurrentFile(logoAttachment);
-  const logo = hasLogo ? await imageSource.getImage(logoAttachment, "logo") : null;
+  const logo = hasLogo ? await findImage(logoAttachment, "logo") : null;
   return { entries, skippedNames, logo: logo && { ...logo, isLogo: true } };
 }

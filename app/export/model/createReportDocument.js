@@ -26,6 +26,10 @@ function createPhotos(mediaEntries, options, locale) {
       description: cleanText(photo.description),
       defectClass: photo.defectClass,
       classCell: photo.defectClass ? locale.cells.createClassCell(photo.defectClass) : null,
+      // The no-break space keeps the dot from ending a line.
+      classSuffix: photo.defectClass
+        ? ` ·\u00a0${locale.t(`document.columns.${photo.defectClass}`)}`
+        : "",
       stamps: createStamps(photo, options, locale),
       image,
     }));

@@ -28,12 +28,11 @@ function createPhotoGrid(canvas, { options, drawImage, progress }) {
   const sizes = getCaptionFontSizes(columnCount);
   const captionStyle = { size: sizes.name, isBold: true };
   const stampStyle = { size: sizes.stamp, tone: "textMuted" };
-  const getClassSuffix = ({ classCell }) => (classCell ? ` · ${classCell.text}` : "");
   const getStampText = ({ stamps }) => getStampLines(stamps, columnCount).join("\n");
 
   function measureCaption(photo) {
     return (
-      canvas.measureText(photo.caption + getClassSuffix(photo), textWidth, captionStyle) +
+      canvas.measureText(photo.caption + photo.classSuffix, textWidth, captionStyle) +
       canvas.measureText(getStampText(photo), textWidth, stampStyle)
     );
   }
@@ -47,7 +46,7 @@ function createPhotoGrid(canvas, { options, drawImage, progress }) {
     const { classCell } = photo;
     const style = { ...captionStyle, continued: Boolean(classCell) };
     canvas.drawText(photo.caption, { x, y, width: textWidth }, style);
-    if (classCell) canvas.continueText(getClassSuffix(photo), classCell.tone);
+    if (classCell) canvas.continueText(photo.classSuffix, classCell.tone);
     canvas.drawText(getStampText(photo), { x, y: canvas.pdf.y, width: textWidth }, stampStyle);
   }
 

@@ -26,11 +26,11 @@ function formatParagraph(style, runs, properties = "") {
 }
 
 function formatPhoto({ photo, size }, { imageHeight, columnCount, fragments }) {
-  const { image, name, caption, classCell, stamps } = photo;
+  const { image, name, caption, classCell, classSuffix, stamps } = photo;
   // Centers a shorter photo, so that the captions of a row line up.
   const margin = toTwips((imageHeight - size.height) / 2);
   const spacing = margin > 0 ? `<w:spacing w:before="${margin}" w:after="${margin}"/>` : "";
-  const classRun = classCell ? formatRun(` · ${classCell.text}`, classCell.tone) : "";
+  const classRun = classCell ? formatRun(classSuffix, classCell.tone) : "";
   return [
     formatParagraph("Photo", fragments.formatImageRun({ image, size, name }), spacing),
     formatParagraph("Caption", formatRun(caption) + classRun),
