@@ -157,7 +157,6 @@ def _load_rows(events: Sequence[Event | InvalidEvent]) -> dict[RowKey, SyncRow]:
 
 
 def _load_accepted_event_ids(scope: Scope, events: Sequence[Event | InvalidEvent]) -> set[str]:
-    statement = select(ChangeEvent.id).where(
-        ChangeEvent.scope_id == scope.id, ChangeEvent.id.in_([event.id for event in events])
-    )
-    return set(db.session.scalars(statement))
+    # With scope_id in the condition, PostgreSQL scans all events of a scope that is newer than its statistics.
+    statement = select(ChangeEvent.id, ChangeEvent.scope_id).where(ChangeEvent.id.in_([event.id for event in events]))
+    return {event_id for event_id, scope_id in db.session.execute(statement) if scope_id == scope.id}

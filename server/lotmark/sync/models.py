@@ -77,8 +77,8 @@ class ChangeEvent(Base):
 
     __tablename__ = "change_events"
 
-    scope_id: Mapped[str] = mapped_column(ForeignKey("scopes.id", ondelete="CASCADE"), primary_key=True)
     id: Mapped[str] = mapped_column(String(MAX_ID_LENGTH), primary_key=True)
+    scope_id: Mapped[str] = mapped_column(ForeignKey("scopes.id", ondelete="CASCADE"), primary_key=True, index=True)
     author_id: Mapped[str] = mapped_column(String(36))
     entity: Mapped[str] = mapped_column(String(32))
     entity_id: Mapped[str] = mapped_column(String(MAX_ID_LENGTH))

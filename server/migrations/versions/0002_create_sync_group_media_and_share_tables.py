@@ -22,8 +22,8 @@ def upgrade() -> None:
     op.create_index(op.f("ix_scopes_owner_id"), "scopes", ["owner_id"], unique=False)
     op.create_table(
         "change_events",
-        sa.Column("scope_id", sa.String(length=100), nullable=False),
         sa.Column("id", sa.String(length=100), nullable=False),
+        sa.Column("scope_id", sa.String(length=100), nullable=False),
         sa.Column("author_id", sa.String(length=36), nullable=False),
         sa.Column("entity", sa.String(length=32), nullable=False),
         sa.Column("entity_id", sa.String(length=100), nullable=False),
@@ -32,8 +32,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["scope_id"], ["scopes.id"], name=op.f("fk_change_events_scope_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("scope_id", "id", name=op.f("pk_change_events")),
+        sa.PrimaryKeyConstraint("id", "scope_id", name=op.f("pk_change_events")),
     )
+    op.create_index(op.f("ix_change_events_scope_id"), "change_events", ["scope_id"], unique=False)
     op.create_table(
         "groups",
         sa.Column("id", sa.String(length=100), nullable=False),
