@@ -12,6 +12,7 @@ import Touchable from "./Touchable";
  */
 export default function ListRow({
   title,
+  titleLines = 2,
   subtitle,
   subtitleLines,
   value,
@@ -31,7 +32,7 @@ export default function ListRow({
         <AppText
           variant="rowLabel"
           color={isDestructive ? colors.danger : colors.text}
-          numberOfLines={2}
+          numberOfLines={titleLines}
         >
           {title}
         </AppText>

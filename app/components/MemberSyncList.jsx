@@ -19,7 +19,7 @@ export default function MemberSyncList({ group }) {
   const { t } = useTranslation();
   const { formatTime, formatDateTime } = useFormatters();
   const photoCounts = useLiveQuery(countPhotosByAuthor, [group.reportId], [photos]);
-  const isCurrent = useGroupRefresh(group.id);
+  const refreshStatus = useGroupRefresh(group.id);
   const members = listMemberSyncStates(group, photoCounts);
   if (members.length === 0) return null;
 
@@ -32,16 +32,17 @@ export default function MemberSyncList({ group }) {
 
   function formatWarning({ absentCount, isUpToDate }) {
     if (absentCount > 0) return t("group.summary.absent", { count: absentCount });
-    return isUpToDate ? null : t("group.summary.lagging");
+    return isUpToDate || refreshStatus === "pending" ? null : t("group.summary.lagging");
   }
 
   function renderMember(member) {
     const warning = formatWarning(member);
-    const isConfirmed = isCurrent && member.isUpToDate;
+    const isConfirmed = refreshStatus === "current" && member.isUpToDate;
     return (
       <ListRow
         key={member.userId}
         title={member.email}
+        titleLines={1}
         subtitle={formatLastSync(member)}
         right={
           <Icon
@@ -64,7 +65,9 @@ export default function MemberSyncList({ group }) {
       <Section title={t("group.summary.title")}>
         <Card>{members.map(renderMember)}</Card>
       </Section>
-      {!isCurrent && <Banner icon="cloud-offline-outline" message={t("group.summary.outdated")} />}
+      {refreshStatus === "failed" && (
+        <Banner icon="cloud-offline-outline" message={t("group.summary.outdated")} />
+      )}
     </>
   );
 }

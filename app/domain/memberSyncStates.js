@@ -1,5 +1,5 @@
 /** A member whose last sync is further behind the leader's than this has probably lost signal. */
-const MAX_SYNC_LAG_MS = 60_000;
+const MAX_SYNC_LAG_MS = 20_000;
 
 /**
  * Returns what the leader needs to know before relying on the report: one entry per other member,

@@ -12,7 +12,7 @@ const MEMBER_RESPONSE_DELAY_MS = 1_500;
 
 /**
  * Keeps the members' last sync times current on the leader's phone while the screen is focused.
- * Returns false while they cannot be refreshed.
+ * Returns "pending" until the first refresh ends, then "current" or "failed".
  */
 export default function useGroupRefresh(groupId) {
   const api = useApi();
@@ -20,7 +20,7 @@ export default function useGroupRefresh(groupId) {
   const navigation = useContext(NavigationContext);
   const isForeground = useIsForeground();
   const canRefresh = useIsOnline() && engine !== null;
-  const [hasFailed, setHasFailed] = useState(false);
+  const [status, setStatus] = useState("pending");
 
   useEffect(() => {
     if (!canRefresh || !isForeground) return undefined;
@@ -31,9 +31,9 @@ export default function useGroupRefresh(groupId) {
         await requestMemberSync(api, groupId);
         await new Promise((resolve) => setTimeout(resolve, MEMBER_RESPONSE_DELAY_MS));
         await engine.syncScope(groupId);
-        setHasFailed(false);
+        setStatus("current");
       } catch {
-        setHasFailed(true);
+        setStatus("failed");
       }
     }
 
@@ -42,5 +42,5 @@ export default function useGroupRefresh(groupId) {
     return () => clearInterval(timer);
   }, [api, canRefresh, engine, groupId, isForeground, navigation]);
 
-  return canRefresh && !hasFailed;
+  return canRefresh ? status : "failed";
 }

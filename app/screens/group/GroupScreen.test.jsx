@@ -6,7 +6,7 @@ import { useSyncStore } from "../../stores/syncStore";
 import GroupScreen from "./GroupScreen";
 
 jest.mock("../../api/groups");
-jest.mock("../../hooks/useGroupRefresh", () => () => true);
+jest.mock("../../hooks/useGroupRefresh", () => () => "current");
 
 const engine = { enrolReport: jest.fn(), adoptScope: jest.fn(), syncScope: jest.fn() };
 

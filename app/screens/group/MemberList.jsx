@@ -57,6 +57,7 @@ export default function MemberList({ group, isLeader, actions }) {
           <ListRow
             key={member.userId}
             title={member.email}
+            titleLines={1}
             subtitle={formatDetails(member)}
             left={<Avatar name={member.email} tone={AVATAR_TONES[index % AVATAR_TONES.length]} />}
             right={renderControl(member)}

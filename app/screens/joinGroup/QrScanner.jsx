@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
@@ -11,13 +11,11 @@ import useServices from "../../hooks/useServices";
 import styles from "./QrScanner.styles";
 
 const BARCODE_SETTINGS = { barcodeTypes: ["qr"] };
-const WINDOW_HEIGHT_SHARE = 0.38;
 
 /** A viewfinder that calls `onScan(text)` repeatedly while a QR code is in view. */
 export default function QrScanner({ onScan }) {
   const { t } = useTranslation();
   const { camera, system } = useServices();
-  const { height } = useWindowDimensions();
   const permission = useCameraPermission();
   const isForeground = useIsForeground();
   const [hasFailed, setHasFailed] = useState(false);
@@ -39,7 +37,7 @@ export default function QrScanner({ onScan }) {
   }
 
   return (
-    <View style={[styles.viewfinder, { height: height * WINDOW_HEIGHT_SHARE }]}>
+    <View style={styles.viewfinder}>
       {permission === "granted" && isForeground && (
         <camera.CameraView
           style={StyleSheet.absoluteFill}

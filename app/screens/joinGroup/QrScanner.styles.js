@@ -3,8 +3,10 @@ import { colors, radii, spacing } from "../../theme";
 
 export default StyleSheet.create({
   viewfinder: {
+    flexGrow: 1,
+    justifyContent: "center",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.xl,
     padding: spacing.md,
     paddingTop: spacing.xxl,
     borderWidth: 1,
@@ -14,8 +16,8 @@ export default StyleSheet.create({
     overflow: "hidden",
   },
   target: {
-    flex: 1,
-    aspectRatio: 1,
+    width: 180,
+    height: 180,
     borderWidth: 3,
     borderColor: colors.accent,
     borderRadius: radii.viewfinder,
@@ -26,5 +28,5 @@ export default StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.cameraOverlay,
   },
-  notice: { alignItems: "center", paddingTop: spacing.xxl },
+  notice: { flexGrow: 1, justifyContent: "center", alignItems: "center", paddingTop: spacing.xxl },
 });
