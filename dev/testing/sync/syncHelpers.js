@@ -3,6 +3,7 @@ import { setTimeout as delay } from "node:timers/promises";
 
 import sharp from "sharp";
 
+import { updateAccountSettings } from "../../../app/database/accountSettings";
 import { getRow } from "../../../app/database/applyLocalChange";
 import { countChangeEventsByScope } from "../../../app/database/changeEvents";
 import { ENTITIES, SERVER_FIELDS } from "../../../app/database/entities";
@@ -43,15 +44,29 @@ export function setUpSyncTests(serverSettings) {
   afterEach(() => phones.splice(0).forEach((phone) => phone.engine.stop()));
   afterAll(() => server.stop());
 
-  return {
-    /** Opens an empty phone on `account`, or on a new account with `plan`. */
-    async openPhone({ account, plan = "pro" } = {}) {
-      const phoneAccount = account ?? (await server.createAccount(plan));
-      phones.push(await createTestPhone(server, phoneAccount, { isPro: plan === "pro" }));
-      return phones.at(-1);
-    },
-    setPlan: (phone, plan) => server.setPlan(phone.account, plan),
-  };
+  /** Opens an empty phone on `account`, or on a new account with `plan`. */
+  async function openPhone({ account, plan = "pro" } = {}) {
+    const phoneAccount = account ?? (await server.createAccount(plan));
+    phones.push(await createTestPhone(server, phoneAccount, { isPro: plan === "pro" }));
+    return phones.at(-1);
+  }
+
+  async function openPhoneWithPhoto({ cloudQuality = "original", ...photoOptions } = {}) {
+    const phone = await openPhone();
+    updateAccountSettings(phone.database, { cloudQuality });
+    const item = createReportWithItem(phone);
+    return { phone, item, photo: await takePhoto(phone, item, photoOptions) };
+  }
+
+  async function restoreOntoNewPhone(phone) {
+    const newPhone = await openPhone({ account: phone.account });
+    await restore(newPhone);
+    return newPhone;
+  }
+
+  const setPlan = (phone, plan) => server.setPlan(phone.account, plan);
+
+  return { openPhone, openPhoneWithPhoto, restoreOntoNewPhone, setPlan };
 }
 
 /** Returns the item of a new report; its `reportId` names the report. */
