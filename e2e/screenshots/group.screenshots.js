@@ -39,6 +39,11 @@ test("group", async ({ openPhone }) => {
   await member.tap(t("common.cancel"));
 
   await leader.saveScreenshot("group/07-leader");
+  await leader.tap(t("common.back"));
+  await openShortcut(leader, "export");
+  await leader.saveScreenshot("group/07-export-summary");
+  await leader.tap(t("common.back"));
+  await openShortcut(leader, "group");
   await leader.tap(t("group.close.action"));
   await leader.saveScreenshot("group/08-close");
   await leader.setOffline(true);

@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { fillInput, pressButton } from "../../../dev/testing/screenActions";
 import { joinGroup } from "../../api/groups";
 import { useSyncStore } from "../../stores/syncStore";
 import JoinGroupScreen from "./JoinGroupScreen";
@@ -16,8 +17,8 @@ async function renderJoinGroup(switches = {}) {
 }
 
 async function submitCode(text) {
-  await userEvent.paste(screen.getByLabelText("Or type the group code"), text);
-  await userEvent.press(screen.getByRole("button", { name: "Join group" }));
+  fillInput("Or type the group code", text);
+  await pressButton("Join group");
 }
 
 const scanText = (text) => act(async () => screen.UNSAFE_getByType(QrScanner).props.onScan(text));

@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { insertExportJob } from "../../database/exportJobs";
 import ShareLinkScreen from "./ShareLinkScreen";
 
@@ -31,8 +32,6 @@ async function renderShareLink({ plan, shareLink = null, hasFile = true } = {}) 
   const services = { fileSystem: { ...account.fileSystem, upload } };
   await renderScreen(ShareLinkScreen, { account, plan, services, params: { exportJobId: job.id } });
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));
 
 function waitForAbort({ signal }) {
   return new Promise((_, reject) => {
