@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccountContext } from "../hooks/useAccountContext";
 import useServices from "../hooks/useServices";
 import { openAccount } from "../stores/openAccount";
+import { hideToast } from "../stores/showToast";
 import EmptyState from "./EmptyState";
 import LoadingView from "./LoadingView";
 
@@ -20,6 +21,9 @@ export default function AccountProvider({ accountId, children }) {
       setHasFailed(true);
     });
   }, [accountId, services, hasFailed]);
+
+  // A toast can name this account's data and offer to change it.
+  useEffect(() => hideToast, []);
 
   if (hasFailed) {
     return (

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import useBackHandler from "../hooks/useBackHandler";
-import { useDialogStore } from "../stores/dialogStore";
+import { cancelDialog, useDialogStore } from "../stores/dialogStore";
 import AppText from "./AppText";
 import Button from "./Button";
 import styles from "./DialogHost.styles";
@@ -13,10 +13,9 @@ export default function DialogHost() {
   const { t } = useTranslation();
   const dialog = useDialogStore((state) => state.dialog);
 
-  useBackHandler(dialog !== null, () => dialog.close(false));
-  useEffect(() => {
-    if (dialog) Keyboard.dismiss();
-  }, [dialog]);
+  useBackHandler(dialog !== null, cancelDialog);
+  // A session can end under an open dialog, whose action must not outlive its account.
+  useEffect(() => cancelDialog, []);
 
   if (!dialog) return null;
   const { title, message, confirmLabel, cancelLabel = t("common.cancel"), isDestructive } = dialog;

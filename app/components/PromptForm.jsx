@@ -39,6 +39,7 @@ export default function PromptForm({
   }
 
   async function requestClose() {
+    if (isSubmitting) return;
     const isUnchanged = text === initialValue || !text.trim();
     if (isUnchanged || (await confirmDiscard(t))) onClose();
   }

@@ -1,14 +1,21 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext } from "react";
-import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useContext, useState } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styles from "./Screen.styles";
 
+/** Room between the caret and the footer for a field's error or suggestions. */
+const CARET_CLEARANCE = 72;
+
 /**
  * The frame of a screen: safe area, `header`, content and a `footer` that stays above the keyboard.
- * Content scrolls with the screen margin; pass `isScrollable={false}` for a list or a canvas,
- * which then gets the full width.
+ * Content scrolls with the screen margin and keeps the caret in view. Pass `isScrollable={false}`
+ * for a list or a canvas, which then gets the full width and shrinks above the keyboard.
  */
 export default function Screen({
   header,
@@ -19,11 +26,13 @@ export default function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = hasTabBar ? 0 : insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <KeyboardAvoidingView
+      enabled={!isScrollable}
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
       style={styles.screen}
@@ -31,18 +40,28 @@ export default function Screen({
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             ref={scrollRef}
+            bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
             style={styles.fill}
             contentContainerStyle={[styles.content, contentStyle]}
             keyboardShouldPersistTaps="handled"
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <KeyboardStickyView
+            enabled={isScrollable}
+            offset={{ opened: tabBarHeight ?? insets.bottom }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

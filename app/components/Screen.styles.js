@@ -16,5 +16,6 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    backgroundColor: colors.background,
   },
 });

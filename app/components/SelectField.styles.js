@@ -3,5 +3,5 @@ import { spacing } from "../theme";
 
 export default StyleSheet.create({
   frame: { minHeight: 52, gap: spacing.xs, paddingLeft: 14, paddingRight: spacing.md },
-  value: { flex: 1, fontSize: 16, lineHeight: 22 },
+  value: { flexGrow: 1, flexShrink: 1, fontSize: 16, lineHeight: 22 },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -10,6 +10,7 @@ import { hideToast } from "../stores/showToast";
 import { durations, spacing } from "../theme";
 import AppText from "./AppText";
 import styles from "./SheetPanel.styles";
+import SheetScrollView from "./SheetScrollView";
 
 const ENTRY_DISTANCE = 80;
 const CLOSE_DISTANCE = 70;
@@ -77,13 +78,9 @@ export default function SheetPanel({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView
-            style={styles.body}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <SheetScrollView style={styles.body} contentStyle={styles.content}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           <View style={[styles.body, styles.content]}>{children}</View>
         )}

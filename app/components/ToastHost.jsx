@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { tones } from "../theme";
@@ -9,6 +10,9 @@ import styles from "./ToastHost.styles";
 
 /** Clears the tab bar and the floating button, so that Undo never lies on top of "+". */
 const BOTTOM_OFFSET = 144;
+
+/** Clears the button that sits on the keyboard. */
+const KEYBOARD_OFFSET = 80;
 
 const ICONS = { success: "checkmark-circle", danger: "alert-circle" };
 
@@ -41,12 +45,15 @@ const TOAST_CONFIG = { notice: renderNotice };
 /** Shows the notice that `showToast` requested. */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
     />
   );
 }

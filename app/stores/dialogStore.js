@@ -2,6 +2,10 @@ import { create } from "zustand";
 
 export const useDialogStore = create(() => ({ dialog: null }));
 
+export function cancelDialog() {
+  useDialogStore.getState().dialog?.close(false);
+}
+
 /**
  * Shows the app's dialog and resolves to true if the user confirms. With `cancelLabel: null` the
  * dialog has one button.
@@ -10,7 +14,7 @@ export const useDialogStore = create(() => ({ dialog: null }));
  *   isDestructive?: boolean }} options
  */
 export function showConfirmDialog(options) {
-  useDialogStore.getState().dialog?.close(false);
+  cancelDialog();
   return new Promise((resolve) => {
     function close(isConfirmed) {
       useDialogStore.setState({ dialog: null });
