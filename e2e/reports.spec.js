@@ -37,3 +37,24 @@ test("an edited title shows on the report's card", async ({ openPhone }) => {
   await phone.tap("Back");
   await expect(phone.page.getByTestId("report-card")).toContainText("Lot B");
 });
+
+test("closing the re-inspection form returns to the earlier report", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  await phone.openReport("Lot A");
+  await phone.tap("More");
+  await phone.getText(phone.t("reports.reinspect")).click();
+  await phone.tap("Close");
+  await expect(phone.getButton("Take photos")).toBeVisible();
+});
+
+test("a re-inspection opens in place of the earlier report", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  await phone.openReport("Lot A");
+  await phone.tap("More");
+  await phone.getText(phone.t("reports.reinspect")).click();
+  await phone.page.getByLabel("Title", { exact: true }).fill("Lot B");
+  await phone.tap("Create report");
+  await expect(phone.page.getByRole("heading", { name: "Lot B" })).toBeVisible();
+  await phone.tap("Back");
+  await expect(phone.page.getByTestId("report-card")).toHaveCount(2);
+});

@@ -14,9 +14,9 @@ function listLiveRows(database, entity, reportId) {
     .all();
 }
 
-/** Returns a function that maps each id of the source to one new id, and null to null. */
+/** Returns a function that maps each id of the source to one new id. */
 function createIdMapper(database) {
-  const newIds = new Map([[null, null]]);
+  const newIds = new Map();
   return function mapId(id) {
     if (!newIds.has(id)) newIds.set(id, database.createId());
     return newIds.get(id);
@@ -39,13 +39,13 @@ export async function duplicateReport({ database, mediaStorage, fileSystem }, re
     return targetPath;
   }
 
-  async function copyPhoto(photo) {
+  async function copyPhoto(photo, defectIds) {
     const id = mapId(photo.id);
     const editId = hasFile(photo.editedPath) ? mapId(photo.editId) : null;
     return {
       ...photo,
       authorId: database.accountId,
-      defectId: mapId(photo.defectId),
+      defectId: defectIds.has(photo.defectId) ? mapId(photo.defectId) : null,
       originalPath: await copyFile(photo.originalPath, getOriginalPath({ id, kind: photo.kind })),
       editId,
       editedPath: editId && (await copyFile(photo.editedPath, getEditedPath(editId))),
@@ -71,12 +71,16 @@ export async function duplicateReport({ database, mediaStorage, fileSystem }, re
   const source = getReport(database, reportId);
   const items = listItems(database, reportId);
   const defects = listLiveRows(database, "defect", reportId);
-  const measurements = listLiveRows(database, "measurement", reportId);
+  const defectIds = new Set(defects.map((defect) => defect.id));
+  // A group member can measure an item that someone else has deleted.
+  const measurements = listLiveRows(database, "measurement", reportId).filter(({ itemId }) =>
+    items.some((item) => item.id === itemId),
+  );
   const photos = listLiveRows(database, "photo", reportId);
   try {
     const photoCopies = [];
     for (const photo of photos) {
-      if (hasFile(photo.originalPath)) photoCopies.push(await copyPhoto(photo));
+      if (hasFile(photo.originalPath)) photoCopies.push(await copyPhoto(photo, defectIds));
     }
     return database.runTransaction(() => {
       const report = createReport(database, {

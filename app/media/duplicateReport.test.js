@@ -1,8 +1,9 @@
 import { CHAIR_REPORT } from "../../dev/seed/sampleReports";
 import { insertReports } from "../../dev/seed/seedReports";
 import { createTestAccount } from "../../dev/testing/createTestAccount";
+import { deleteDefect } from "../database/defects";
 import { getReportStatus } from "../database/findings";
-import { listReportPhotos } from "../database/photos";
+import { getPhoto, listReportPhotos } from "../database/photos";
 import { listReports } from "../database/reports";
 import { duplicateReport } from "./duplicateReport";
 
@@ -46,4 +47,12 @@ test("a full disk leaves no partial report", async () => {
   account.switches.setState({ freeBytes: 0 });
   await expect(duplicateSource()).rejects.toThrow();
   expect(listReports(account.database)).toHaveLength(1);
+});
+
+test("a photo of a deleted defect is copied without a defect id", async () => {
+  const { name, defectId } = listPhotos(source).find((photo) => photo.defectId);
+  deleteDefect(account.database, defectId);
+  const { report } = await duplicateSource();
+  const { id } = listPhotos(report).find((photo) => photo.name === name);
+  expect(getPhoto(account.database, id).defectId).toBeNull();
 });

@@ -23,6 +23,7 @@ export default function ReportMenu({ report, visible, onClose }) {
   const [isNamingCopy, setIsNamingCopy] = useState(false);
 
   async function createCopy(title) {
+    if (!requireReportSlot()) return false;
     try {
       const copy = await duplicateReport({ ...account, fileSystem }, report.id, title);
       navigation.replace("Report", { reportId: copy.report.id });
@@ -54,7 +55,7 @@ export default function ReportMenu({ report, visible, onClose }) {
             subtitle: t("reports.source.earlierHint"),
             onPress: () =>
               requireReportSlot() &&
-              navigation.replace("ReportForm", { sourceReportId: report.id }),
+              navigation.navigate("ReportForm", { sourceReportId: report.id }),
           },
           {
             icon: "copy-outline",

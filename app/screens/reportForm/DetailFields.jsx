@@ -35,18 +35,8 @@ export default function DetailFields({ form }) {
           style={styles.column}
         />
       </View>
-      <View style={styles.row}>
-        <TextField
-          {...form.getFieldProps("cartonCount")}
-          inputMode="numeric"
-          style={styles.column}
-        />
-        <TextField
-          {...form.getFieldProps("openedCartons")}
-          placeholder="3, 12, 47"
-          style={styles.column}
-        />
-      </View>
+      <TextField {...form.getFieldProps("cartonCount")} inputMode="numeric" />
+      <TextField {...form.getFieldProps("openedCartons")} placeholder="3, 12, 47" />
       <ActionSheet
         visible={isChoosingType}
         title={t("reports.fields.inspectionType")}

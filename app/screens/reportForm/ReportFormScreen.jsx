@@ -39,12 +39,12 @@ export default function ReportFormScreen({ navigation, route }) {
     if (!reportId && !requireReportSlot()) return;
     const { report, invalidFields } = form.saveForm();
     if (!report) {
-      showInvalidFields(invalidFields);
+      if (invalidFields.length > 0) showInvalidFields(invalidFields);
       return;
     }
     allowLeaving();
     if (reportId) navigation.goBack();
-    else navigation.replace("Report", { reportId: report.id });
+    else navigation.popTo("Report", { reportId: report.id });
   }
 
   return (
@@ -73,7 +73,7 @@ export default function ReportFormScreen({ navigation, route }) {
         <DateField
           value={form.values.date}
           onChange={(date) => form.setValue("date", date)}
-          style={styles.column}
+          style={styles.dateColumn}
         />
       </View>
       <SuggestingField field="factory" {...form.getFieldProps("factory")} />
