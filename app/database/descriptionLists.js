@@ -24,6 +24,14 @@ export function createDescriptionList(database, { name, entries = [], ...fields 
   });
 }
 
+/** Returns the user's copy of the built-in set for `fields.industry` and `fields.language`. */
+export function getOrCreateSetCopy(database, fields) {
+  const existingCopy = listDescriptionLists(database).find(
+    ({ industry, language }) => industry === fields.industry && language === fields.language,
+  );
+  return existingCopy ?? createDescriptionList(database, fields);
+}
+
 export function renameDescriptionList(database, listId, name) {
   updateRow(database, "descriptionList", listId, { name: normalizeText(name) });
 }

@@ -11,8 +11,9 @@ const MAX_HEADER_ROW_COUNT = 10;
 
 // The patterns match search text, which has no case or diacritics.
 const NUMBER_HEADER = /^(no\.?|#|stt|tt|so tt|s\/n|id|nr\.?)$/;
+// "Name (EN)" and "Name of photo" are headers, and "Name plate" is an entry.
 const DESCRIPTION_HEADER =
-  /^((photo|defect|shot|picture) )?(descriptions?|names?|captions?)\b|^(mo ta|noi dung|dien giai|ten (anh|loi|hinh))\b/;
+  /^((photo|defect|shot|picture) )?(descriptions?|names?(?! [a-z]{3})|captions?)\b|^(mo ta|noi dung|dien giai|ten (anh|loi|hinh))\b/;
 const OTHER_HEADER =
   /^(items?|entry|entries|defects?|shots?|photos?|check ?points?|english|vietnamese|tieng (anh|viet)|ten|loi|hang muc)$/;
 const SERIAL_NUMBER = /^\d+(\.\d+)?[.)]?$/;

@@ -2,6 +2,7 @@ import ExcelJS from "exceljs/dist/exceljs.bare.min.js";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createTestServices } from "../../../dev/testing/createTestServices";
 import { readSamplePhoto } from "../../../dev/testing/nodeFiles";
+import { loadInExpoRuntime } from "../../../dev/testing/export/loadInExpoRuntime";
 import { countHeaderRows, findLongestSheet, listEntryColumns } from "../../domain/descriptionTable";
 import { readWorkbook } from "./readWorkbook";
 
@@ -63,6 +64,18 @@ test.each([
   ["hyperlinks", ENTRIES.map((text) => [{ text, hyperlink: "https://example.com" }])],
 ])("a sheet with %s gives its entries", async (_, rows) => {
   expect(await readEntries(rows)).toEqual(ENTRIES);
+});
+
+test("an entry that starts with a header's word is kept", async () => {
+  const entries = ["Front view", "Name plate", "Seal"];
+  expect(await readEntries(entries.map((entry) => [entry]))).toEqual(entries);
+});
+
+test("a workbook is read with only Expo's globals", async () => {
+  const runtime = loadInExpoRuntime("app/export/workbookImport/parseWorkbook");
+  const bytes = new runtime.Uint8Array(await createWorkbook(ENTRY_ROWS));
+  const [sheet] = await runtime.parseWorkbook(bytes);
+  expect(sheet.rows.map((row) => row.cells[0].text)).toEqual(ENTRIES);
 });
 
 test("a bold first row is a header whatever it says", async () => {

@@ -5,7 +5,7 @@ import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
 import ScreenHeader from "../../components/ScreenHeader";
 import Section from "../../components/Section";
-import { createDescriptionList } from "../../database/descriptionLists";
+import { getOrCreateSetCopy } from "../../database/descriptionLists";
 import {
   getSuggestionSet,
   listSuggestionTexts,
@@ -22,7 +22,7 @@ export default function BuiltInSetScreen({ navigation, route }) {
   const otherLanguage = language === "en" ? "vi" : "en";
 
   function editCopy() {
-    const list = runWrite(createDescriptionList, {
+    const list = runWrite(getOrCreateSetCopy, {
       name: name[language],
       language,
       industry,
