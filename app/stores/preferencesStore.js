@@ -19,6 +19,13 @@ export const usePreferencesStore = create(
             [accountId]: { ...preferencesByAccountId[accountId], [key]: value },
           },
         })),
+
+      removeAccountPreferences: (accountId) =>
+        set(({ preferencesByAccountId }) => ({
+          preferencesByAccountId: Object.fromEntries(
+            Object.entries(preferencesByAccountId).filter(([id]) => id !== accountId),
+          ),
+        })),
     }),
     { name: "preferences", storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),

@@ -6,6 +6,7 @@ import { renderScreen } from "../../../dev/testing/renderScreen";
 import { deleteSession, deleteUser } from "../../api/accounts";
 import ApiError from "../../api/ApiError";
 import { countOwnReports } from "../../database/reports";
+import { usePreferencesStore } from "../../stores/preferencesStore";
 import { useSessionStore } from "../../stores/sessionStore";
 import AccountScreen from "./AccountScreen";
 
@@ -77,4 +78,15 @@ test("signing out of a deleted account erases its data", async () => {
   await pressButton("Erase and sign out");
 
   expect(getLocalData()).toEqual({ reportCount: 0, hasPhotoFile: false });
+});
+
+test("signing out of a deleted account erases its preferences", async () => {
+  const { setAccountPreference } = usePreferencesStore.getState();
+  setAccountPreference(account.accountId, "recentDescriptions", ["Seal"]);
+  await submitDeletion();
+
+  await pressButton("Sign out");
+  await pressButton("Erase and sign out");
+
+  expect(usePreferencesStore.getState().preferencesByAccountId).toEqual({});
 });

@@ -3,6 +3,7 @@ import { eraseDatabase } from "../../database/eraseDatabase";
 import useAccountContext from "../../hooks/useAccountContext";
 import useServices from "../../hooks/useServices";
 import { showConfirmDialog } from "../../stores/dialogStore";
+import { usePreferencesStore } from "../../stores/preferencesStore";
 import { selectIsAccountDeleted, useSessionStore } from "../../stores/sessionStore";
 import { showToast } from "../../stores/showToast";
 
@@ -10,7 +11,7 @@ import { showToast } from "../../stores/showToast";
 export default function useSignOut() {
   const { t } = useTranslation();
   const { fileSystem } = useServices();
-  const { database, mediaStorage } = useAccountContext();
+  const { accountId, database, mediaStorage } = useAccountContext();
   const isAccountDeleted = useSessionStore(selectIsAccountDeleted);
   const signOut = useSessionStore((state) => state.signOut);
 
@@ -33,6 +34,7 @@ export default function useSignOut() {
       if (isAccountDeleted) {
         fileSystem.remove(mediaStorage.getUri(""));
         eraseDatabase(database);
+        usePreferencesStore.getState().removeAccountPreferences(accountId);
       }
       await signOut();
     } catch (error) {
