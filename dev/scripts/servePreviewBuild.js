@@ -12,4 +12,4 @@ function runExpo(...commandArguments) {
 
 copyPreviewAssets();
 runExpo("export", "--platform", "web", "--output-dir", "dist", "dev");
-runExpo("serve", "--port", process.argv[2], "dev");
+runExpo("serve", "--port", process.argv[2], "dev/dist");
