@@ -1,9 +1,9 @@
-import { createUniqueName, sanitizeFileName } from "../domain/fileNames";
+import { sanitizeFileName } from "../domain/fileNames";
 import { getPhotoFileName } from "../domain/photoNaming";
 import { getCurrentPath } from "../media/createMediaStorage";
 import { sumBy } from "../utils/sumBy";
-import { createComparisonKey } from "../utils/text";
 import { writeZipArchive } from "./archive/writeZipArchive";
+import { createNameAllocator } from "./createNameAllocator";
 import { createProgressTracker } from "./createProgressTracker";
 import { ExportError } from "./ExportError";
 import { createImageSource } from "./images/createImageSource";
@@ -52,11 +52,10 @@ export async function createSharedFile(
       throw new ExportError("zipTooLarge", `The selected files have ${byteCount} bytes`);
     }
     const progress = createProgressTracker({ signal, onProgress });
-    const takenKeys = new Set();
+    const allocateName = createNameAllocator();
     const entries = photos.map((photo) => {
       // Two group members can give one name to different photos before their phones sync.
-      const name = createUniqueName(photo.name, (key) => takenKeys.has(key));
-      takenKeys.add(createComparisonKey(name));
+      const name = allocateName(photo.name);
       async function readBytes() {
         await progress.completeStep();
         if (photo.kind === "video") return fileSystem.readBytes(getSourceUri(photo));

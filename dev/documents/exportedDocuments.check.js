@@ -10,7 +10,6 @@ import {
   createTypicalInspection,
 } from "../testing/export/sampleInspections";
 
-const ROOT_DIRECTORY = path.join(__dirname, "..", "..");
 const OUTPUT_DIRECTORY = path.join(__dirname, "output");
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
 const CENTRAL_HEADER_SIGNATURE = 0x02014b50;
@@ -89,9 +88,7 @@ describe.each(INSPECTIONS)("%s", (inspectionName, createFixture, columnCounts, e
   });
 
   test.each(officeDocuments)("$name passes the Open XML validator", ({ filePath }) => {
-    const validatorPath = path.join(ROOT_DIRECTORY, "node_modules", ".bin", "ooxml-validator");
-
-    const { stdout } = spawnSync(validatorPath, [filePath], { encoding: "utf8" });
+    const { stdout } = spawnSync("ooxml-validator", [filePath], { encoding: "utf8" });
 
     expect(JSON.parse(stdout).errors).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { EMPTY_CELL } from "../model/cells";
 import { fitImage, LOGO_BOX, SIGNATURE_BOX } from "../pageLayout";
 import { createFill, estimateTextHeight, getColor, setCell, setRowHeight } from "./excelCells";
 
-const COLUMN_WIDTHS = [23, 29, 12, 12, 11, 13, 14];
+const COLUMN_WIDTHS = [26, 32, 13, 13, 12, 13, 15];
 const COLUMN_COUNT = COLUMN_WIDTHS.length;
 const RESULT_COLUMN = 6;
 const SIGNATURE_COLUMNS = [
@@ -12,7 +12,7 @@ const SIGNATURE_COLUMNS = [
   { first: 4, last: COLUMN_COUNT },
 ];
 /** The height of rows that surely fits on an A4 page, once the columns are scaled to its width. */
-const PAGE_HEIGHT = 835;
+const PAGE_HEIGHT = 910;
 /** A longer paragraph takes several rows, since the height of one is limited. */
 const PARAGRAPH_PARTS = /\S.{0,1500}(?=\s|$)|\S.{0,1500}/gu;
 

@@ -3,10 +3,13 @@ import {
   formatMeasurementValue,
   formatTolerance,
 } from "../../domain/measurements";
+import { splitIntoChunks } from "../../utils/splitIntoChunks";
 import { createTextCell, EMPTY_CELL } from "./cells";
 
 // A semicolon, because Vietnamese writes decimals with a comma.
 const VALUE_SEPARATOR = "; ";
+/** A longer series takes several rows, because a row cannot be split between pages. */
+const MAX_SAMPLES_PER_ROW = 25;
 
 function createValueCell(value, { unit }, language) {
   if (value === null) return EMPTY_CELL;
@@ -55,11 +58,13 @@ export function createSeriesTable(seriesList, locale) {
   return {
     columnWeights: [26, 15, 16, 24, 19],
     header: cells.createHeader("measurement", "specification", "tolerance", "measured", "result"),
-    rows: seriesList.map((series) => [
-      ...createSpecificationCells(series, language),
-      createValuesCell(series),
-      createVerdictCell(series.samples, locale),
-    ]),
+    rows: seriesList.flatMap((series) =>
+      splitIntoChunks(series.samples, MAX_SAMPLES_PER_ROW).map((samples) => [
+        ...createSpecificationCells(series, language),
+        createValuesCell({ ...series, samples }),
+        createVerdictCell(samples, locale),
+      ]),
+    ),
   };
 }
 

@@ -4,6 +4,8 @@ import { CONTENT_BOTTOM } from "./createPdfCanvas";
 const HEADING_STYLE = { size: FONT_SIZES.heading, isBold: true };
 const HEADING_SPACE = { before: 14, after: 5 };
 const PARAGRAPH_SPACE = 4;
+/** A row taller than `maxHeight` starts where `startHeight` fits, and continues on the next page. */
+const SPLIT_ROW = { maxHeight: 350, startHeight: 100 };
 export const NOTE_STYLE = { tone: "textMuted" };
 
 export function measureParagraph(canvas, text, style) {
@@ -33,11 +35,13 @@ export function layOutTable(canvas, { columnWeights, header, rows }, width = CON
     const textHeights = cells.map((cell, index) =>
       canvas.measureText(cell.text, columnWidths[index] - 2 * CELL_PADDING.horizontal, cell),
     );
-    return { cells, height: Math.max(...textHeights) + 2 * CELL_PADDING.vertical };
+    const height = Math.max(...textHeights) + 2 * CELL_PADDING.vertical;
+    const startHeight = height > SPLIT_ROW.maxHeight ? SPLIT_ROW.startHeight : height;
+    return { cells, height, startHeight };
   }
   const headerRow = header && layOutRow(header);
   const bodyRows = rows.map(layOutRow);
-  const leadHeight = (headerRow?.height ?? 0) + bodyRows[0].height;
+  const leadHeight = (headerRow?.height ?? 0) + bodyRows[0].startHeight;
   return { columnWidths, headerRow, bodyRows, leadHeight };
 }
 
@@ -54,7 +58,7 @@ function drawRow(canvas, { cells, height }, columnWidths) {
     canvas.strokeBox(boxes[index]);
   });
 
-  // Only one cell of a row can outgrow a page: a very long list. It goes last, and flows on.
+  // Only one cell of a row can be that tall: a very long list. It goes last, and flows on.
   const drawingOrder = [...cells.keys()];
   if (boxHeight < height) drawingOrder.sort((a, b) => cells[a].text.length - cells[b].text.length);
   for (const index of drawingOrder.filter((candidate) => cells[candidate].text)) {
@@ -73,8 +77,8 @@ export function drawTable(canvas, { columnWidths, headerRow, bodyRows, leadHeigh
   canvas.reserveHeight(leadHeight);
   if (headerRow) drawRow(canvas, headerRow, columnWidths);
   bodyRows.forEach((row, index) => {
-    const keptHeight = index === bodyRows.length - 2 ? bodyRows.at(-1).height : 0;
-    const isNewPage = index > 0 && canvas.reserveHeight(row.height + keptHeight);
+    const keptHeight = index === bodyRows.length - 2 ? bodyRows.at(-1).startHeight : 0;
+    const isNewPage = index > 0 && canvas.reserveHeight(row.startHeight + keptHeight);
     if (isNewPage && headerRow) drawRow(canvas, headerRow, columnWidths);
     drawRow(canvas, row, columnWidths);
   });

@@ -3,8 +3,11 @@ import {
   createExtremeInspection,
   createTypicalInspection,
 } from "../../../dev/testing/export/sampleInspections";
+import { createMarkedJpeg } from "../../../dev/testing/export/testImages";
 import { readPdfFile } from "../../../e2e/support/exportedFiles";
+import { insertDefect } from "../../database/defects";
 import { saveRemarks } from "../../database/findings";
+import { insertSeries } from "../../database/measurements";
 
 async function exportPdf(fixture, options) {
   return readPdfFile((await fixture.exportReport({ format: "pdf", ...options })).bytes);
@@ -49,6 +52,32 @@ test("continues the longest remarks on the next page", async () => {
   const { text } = await exportPdf(fixture);
 
   expect(text.match(/Remark \d+\./g)).toEqual(lines);
+});
+
+test("prints every value of a series that is longer than a page", async () => {
+  const fixture = await createExportFixture();
+  const values = Array.from({ length: 200 }, (_, index) => 10_000.125 + index);
+  insertSeries(fixture.database, fixture.addItem("Rod"), { label: "Length", unit: "mm" }, values);
+
+  const { text } = await exportPdf(fixture);
+
+  expect(text.match(/\d+\.125/g).map(Number)).toEqual(values);
+});
+
+test("continues a list of photo numbers that is longer than a page", async () => {
+  const fixture = await createExportFixture();
+  const item = fixture.addItem("Rod");
+  const defect = { reportId: fixture.report.id, itemId: item.id, defectClass: "minor" };
+  const { id } = insertDefect(fixture.database, { ...defect, description: "Burr" });
+  const bytes = await createMarkedJpeg();
+  for (let number = 1; number <= 400; number += 1) {
+    await fixture.addPhoto(item, "Side", { bytes, defectId: number % 3 === 0 ? null : id });
+  }
+
+  const { pages } = await exportPdf(fixture, { columnCount: 4 });
+
+  expect(pages[0]).toMatch(/Burr 1, 2, 4, 5,/);
+  expect(pages[1]).toMatch(/398,\s400\n(Item .*\n)?Total/);
 });
 
 test("never leaves an item's heading without its first photo", async () => {

@@ -13,6 +13,9 @@ import {
 import { CELL_PADDING, CONTENT_WIDTH, getColumnWidths } from "../pageLayout";
 import { getColor, RULE, toPixels, toTwips } from "./wordStyles";
 
+/** Word cuts off a row that is taller than the page and may not split. */
+const MAX_UNSPLIT_TEXT_LENGTH = 600;
+
 const GRID_BORDERS = {
   top: RULE,
   bottom: RULE,
@@ -76,7 +79,7 @@ export function createColumns(columnWidths, cells, borders) {
 
 function createDataRow(cells, { isHeader = false, keepNext }) {
   return new TableRow({
-    cantSplit: true,
+    cantSplit: cells.every(({ text }) => text.length <= MAX_UNSPLIT_TEXT_LENGTH),
     tableHeader: isHeader || undefined,
     children: cells.map(
       (cell) =>
