@@ -58,3 +58,17 @@ test("a re-inspection opens in place of the earlier report", async ({ openPhone 
   await phone.tap("Back");
   await expect(phone.page.getByTestId("report-card")).toHaveCount(2);
 });
+
+test("a duplicate opens with its name prompt focused, and has the same items", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  await phone.openReport("Lot A");
+  await phone.tap("More");
+  await phone.getText("Duplicate report").click();
+  await expect(phone.page.getByLabel("Title", { exact: true })).toBeFocused();
+  await phone.page.getByLabel("Title", { exact: true }).fill("Lot B");
+  await phone.tap("Create report");
+  await expect(phone.page.getByRole("heading", { name: "Lot B" })).toBeVisible();
+  await expect(phone.getText("Chair")).toBeVisible();
+});

@@ -25,3 +25,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 50 }),
 }));
+
+// A toast's spring animation would update state outside act().
+jest.mock("react-native-toast-message/lib/src/utils/animationConfig", () => ({
+  ...jest.requireActual("react-native-toast-message/lib/src/utils/animationConfig"),
+  resolveAnimationConfig: () => ({ type: "timing", duration: 0 }),
+}));

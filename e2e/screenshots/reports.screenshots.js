@@ -46,6 +46,12 @@ test("a day's reports", async ({ openPhone }) => {
   await phone.tap(t("common.cancel"));
   await phone.tap(t("common.more"));
   await phone.saveScreenshot("reports/menu");
+  await phone.getText(t("reports.duplicate")).click();
+  await phone.saveScreenshot("reports/duplicate");
+  await phone.page
+    .getByRole("button", { name: t("common.close") })
+    .click({ position: { x: 8, y: 8 } });
+  await phone.tap(t("common.more"));
   await phone.tap(t("reports.delete"));
   await phone.saveScreenshot("reports/deleted");
   await phone.tap(t("reports.newReport"));

@@ -1,5 +1,6 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import Chip from "../../components/Chip";
+import ChipScroller from "../../components/ChipScroller";
 import TextField from "../../components/TextField";
 import { listFieldValues } from "../../database/reports";
 import { reports } from "../../database/schema/reportTables";
@@ -23,17 +24,11 @@ export default function SuggestingField({ field, value, onChangeText, ...fieldPr
     <View style={styles.field}>
       <TextField value={value} onChangeText={onChangeText} autoCapitalize="words" {...fieldProps} />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.suggestions}
-        >
+        <ChipScroller>
           {suggestions.map((text) => (
             <Chip key={text} icon="time-outline" label={text} onPress={() => onChangeText(text)} />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
     </View>
   );

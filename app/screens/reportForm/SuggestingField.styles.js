@@ -3,6 +3,4 @@ import { spacing } from "../../theme";
 
 export default StyleSheet.create({
   field: { gap: spacing.sm },
-  scroller: { marginHorizontal: -spacing.screen },
-  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });
