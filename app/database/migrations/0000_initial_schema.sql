@@ -218,6 +218,10 @@ CREATE TABLE `change_events` (
 --> statement-breakpoint
 CREATE INDEX `change_events_by_scope` ON `change_events` (`scope_id`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `change_events_by_entity` ON `change_events` (`entity_id`);--> statement-breakpoint
+CREATE TABLE `reduced_downloads` (
+	`cloud_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sync_failures` (
 	`entity_id` text NOT NULL,
 	`stage` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // fb2ea1804e8734235b2ffec54c8ca44b
+  // 1531833069e887623596f7d9811bc024

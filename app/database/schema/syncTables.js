@@ -59,3 +59,8 @@ export const backupStates = sqliteTable("backup_states", {
   isRequested: integer({ mode: "boolean" }).notNull(),
   lastCompletedAt: integer(),
 });
+
+/** The cloud files of which this phone downloaded a smaller copy than the server holds. */
+export const reducedDownloads = sqliteTable("reduced_downloads", {
+  cloudId: text().primaryKey(),
+});
