@@ -26,7 +26,12 @@ const PHRASES_BY_FIELD = {
     ...combinePhrases("customer, cust, buyer, client", "po, order"),
     ...combinePhrases("so, ma", "po, dh, don, don hang, don dat hang"),
   ],
-  cartonNumber: splitPhrases(`${CARTON_WORDS}, c no, c/n, c/t, crtn, so thung, so kien, stt thung`),
+  cartonNumber: [
+    ...splitPhrases(`${CARTON_WORDS}, c no, c/n, c/t, crtn, so thung, so kien, stt thung`),
+    ...combinePhrases("thung, kien", "thu"),
+    // A plural alone follows a count, as in "19 CTNS".
+    ...combinePhrases("cartons, ctns, boxes, cases, pkgs", "no, number"),
+  ],
   color: [
     ...splitPhrases("color, colour, colors, colours, colorway, colourway, col, clr, shade"),
     ...splitPhrases("mau, mau sac, ma mau, mau vai, mau son"),
@@ -66,22 +71,26 @@ const PHRASES_BY_FIELD = {
 /** Characters that OCR confuses with a keyword's letters. */
 const LOOKALIKES = { o: "o0q", i: "il1!", l: "li1", s: "s5", z: "z2", b: "b8", u: "uv", e: "ef" };
 const LETTER_GAP = "[.'’]?";
+const LETTER_GAP_OR_SPACE = "[.'’ ]?";
 const WORD_GAP = "[ .,'’/]{0,3}";
 const SUFFIX_WORDS = "number|num|nbr|nr|n[o0°º]s?|s[o06]|id|seq|name|code|desc|range";
 const OPTIONAL_SUFFIX = `(?:${WORD_GAP}(?:${SUFFIX_WORDS})(?![a-z]))?`;
+/** As in "CARTON NO./TOTAL: 12/80". */
+const OPTIONAL_TOTAL = "(?:[ .]*/ ?total)?";
 
 /** Matches a word with punctuation between its letters, or spaced out: "P . O .", "S I Z E". */
 function createWordPattern(word) {
   const letters = [...word].map((letter) => `[${LOOKALIKES[letter] ?? letter}]`);
   if (word.length === 2) return letters.join(WORD_GAP);
-  // Accepting a single space would turn "SIZE S" into "SIZES".
-  return `(?:${letters.join(LETTER_GAP)}|${letters.join("[ .]+")})`;
+  // OCR can split a word, as in "COL OUR", but a lone last letter is a value, as in "SIZE S".
+  const joinedLetters = `${letters.slice(0, -1).join(LETTER_GAP_OR_SPACE)}${LETTER_GAP}${letters.at(-1)}`;
+  return `(?:${joinedLetters}|${letters.join("[ .]+")})`;
 }
 
 function createPhrasePattern(phrase) {
   const words = phrase.split(" ").map(createWordPattern);
   // A keyword ends at a word's end, and a lookalike digit does not split a number: "P04512".
-  return `${words.join(WORD_GAP)}${OPTIONAL_SUFFIX}(?![a-z])(?!(?<=\\d)\\d)`;
+  return `${words.join(WORD_GAP)}${OPTIONAL_SUFFIX}${OPTIONAL_TOTAL}(?![a-z])(?!(?<=\\d)\\d)`;
 }
 
 let keywordRules = null;
@@ -98,8 +107,8 @@ function getKeywordRules() {
   return keywordRules;
 }
 
-/** Without diacritics, "mẫu" (sample) equals "màu" (colour). */
-const SAMPLE_WORD = /^mẫu/i;
+/** Without diacritics, "mẫu" (sample) equals "màu" (colour), and "cơ sở" (site) "cỡ số" (size). */
+const OTHER_FIELD_HOMOGRAPH = /^(mẫu|cơ sở)/i;
 
 /** Without diacritics, "cỡ" (size) equals "có", "cỏ" and "Co., Ltd". */
 const SIZE_HOMOGRAPH = /^c\W*[o0qóòỏọôốổộơờ]\W*$/i;
@@ -131,7 +140,7 @@ function isMostlyDigits(text) {
 /** Returns the field of `keyword`, corrected by the diacritics that folding removed. */
 function resolveField(line, keyword) {
   const printedText = line.slice(keyword.start, keyword.end);
-  if (SAMPLE_WORD.test(printedText)) return OTHER_FIELD;
+  if (OTHER_FIELD_HOMOGRAPH.test(printedText)) return OTHER_FIELD;
   const isSizeLine = /^c.\s*(:\s*(\d+|\d?x*[sml])?)?$/i.test(line);
   return SIZE_HOMOGRAPH.test(printedText) && !isSizeLine ? PLAIN_TEXT : keyword.field;
 }

@@ -10,6 +10,9 @@ const TABLE_CELL = new RegExp(
 /** A unit that heads a table's last column: "COLOR SIZE PCS". */
 const UNIT_HEADING = new RegExp(`^[\\s|]+(?:${UNITS})\\W*$`, "i");
 
+/** Labels typeset with Chinese fonts use these in place of the ASCII separators. */
+const FULL_WIDTH_PUNCTUATION = /[：；，．＃／（）]/g;
+
 /** A keyword without a colon of its own, where a value is due, is part of that value. */
 function isPartOfValue(line, keyword, previousKeyword) {
   const textBefore = line.slice(previousKeyword.end, keyword.start);
@@ -158,6 +161,7 @@ function readBlock({ inline, headers, rows }) {
 export function parseLabelText(text) {
   const lines = text
     .normalize("NFC")
+    .replace(FULL_WIDTH_PUNCTUATION, (character) => character.normalize("NFKC"))
     .split(/\r?\n/)
     .map((line) => line.trim())
     .filter((line) => trimPunctuation(line) !== "");

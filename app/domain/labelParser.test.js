@@ -38,14 +38,18 @@ test("ends a table at a line that is not one of its rows", () => {
 test("returns only text that is printed, for any mix of label lines", () => {
   const lines = LABELS.flatMap((label) => label.text.split("\n"));
   const lineArbitrary = fc.oneof(fc.constantFrom(...lines), fc.string());
-  const collapseSpaces = (text) => text.replace(/\s+/g, " ");
+  const normalizeSeparators = (text) => text.normalize("NFKC").replace(/\s+/g, " ");
   fc.assert(
     fc.property(fc.array(lineArbitrary, { maxLength: 8 }), (labelLines) => {
       const text = labelLines.join("\n");
       for (const value of Object.values(parseLabelText(text)).flat()) {
-        expect(collapseSpaces(text)).toContain(collapseSpaces(value));
+        expect(normalizeSeparators(text)).toContain(normalizeSeparators(value));
       }
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test("does not read the first letter of a Vietnamese word as a size code", () => {
+  expect(parseLabelText("Kích cỡ: số đo ghi bên trong").size).toEqual([]);
 });

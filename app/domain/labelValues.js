@@ -18,8 +18,12 @@ const PO_NUMBER =
 const DIGIT_GROUPS = /^\d{2,}( \d{3,})+$/;
 const CARTON_NUMBER = /^(?:[a-z]{1,2}-?)?\d[a-z\d]*(?:-\d+)?(?![.,]?\d)/i;
 const CARTON_TOTAL = /\s*(?:[o0]f|\/)\s*\d*\b.*$/i;
-const SIZE_CODE =
-  /\d|^x*(s+|m|l+)\b|\b(small|medium|large|size|os|osfa|free|std|standard|regular|full|king|queen|twin)\b/i;
+const SIZE_WORDS = [
+  "small|medium|large|size|o/?s|osfa|f|free|std|standard|regular|assorted|mixed",
+  "single|double|full|king|queen|twin|nhỏ|vừa|trung|lớn",
+].join("|");
+const SIZE_CODE = new RegExp(`\\d|(?:^x*(?:s+|m|l+)|\\b(?:${SIZE_WORDS}))(?!\\p{L})`, "iu");
+const NOT_APPLICABLE = /^n\/a$/i;
 const SIZE_RUN = /^(?:(?:\d?x*[sml]|\d\d)(?:\s+|$)){3,}$/i;
 
 const MAX_VALUE_WORD_COUNT = 4;
@@ -76,6 +80,7 @@ const READERS_BY_FIELD = {
 /** Returns the values of `field` at the start of `text`, as printed. Other fields give none. */
 export function readFieldValues(field, text) {
   const trimmedText = trimPunctuation(text.replace(KEYWORD_QUALIFIER, ""));
+  if (NOT_APPLICABLE.test(trimmedText)) return [];
   if (field === "size" && isSizeRun(trimmedText)) return trimmedText.split(/\s+/);
   const [firstColumn] = trimmedText.split(COLUMN_BREAK);
   return READERS_BY_FIELD[field]?.(trimPunctuation(firstColumn)) ?? [];

@@ -4,6 +4,7 @@ import { createTestAccount } from "../../../../dev/testing/createTestAccount";
 import { renderScreen } from "../../../../dev/testing/renderScreen";
 import { getPhoto } from "../../../database/photos";
 import { getReport } from "../../../database/reports";
+import { MAX_REMARKS_LENGTH } from "../../../domain/reportResult";
 import LabelSheet from "./LabelSheet";
 
 const READ_OPTIONS = { timeout: 20_000 };
@@ -95,6 +96,14 @@ test("appends a remark in the report's language", async () => {
   await press("Add to remarks");
 
   expect(readReport().remarks).toBe("Đủ số lượng.\nMàu trên nhãn: NAVY");
+});
+
+test("refuses a remark that would exceed the length limit", async () => {
+  const remarks = "x".repeat(MAX_REMARKS_LENGTH);
+  const { readReport } = await renderSheet({ report: { remarks } });
+  await press("Add to remarks");
+
+  expect(readReport().remarks).toBe(remarks);
 });
 
 test("says so when the photo has no text", async () => {

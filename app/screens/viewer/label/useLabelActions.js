@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { getReport, updateReport } from "../../../database/reports";
 import { reports } from "../../../database/schema/reportTables";
 import { appendText, hasListEntry } from "../../../domain/labelFindings";
+import { MAX_REMARKS_LENGTH } from "../../../domain/reportResult";
 import { getTextError, TEXT_LIMITS } from "../../../domain/textLimits";
 import useLiveQuery from "../../../hooks/useLiveQuery";
 import useWrite from "../../../hooks/useWrite";
@@ -65,7 +66,7 @@ export default function useLabelActions(reportId) {
     return {
       target: "remarks",
       isDone: (report.remarks ?? "").split("\n").includes(remark),
-      run: () => saveField("remarks", appendText(report.remarks, "\n", remark)),
+      run: () => saveField("remarks", appendText(report.remarks, "\n", remark), MAX_REMARKS_LENGTH),
     };
   }
 
