@@ -1,6 +1,7 @@
 import { CHAIR_REPORT } from "../dev/seed/sampleReports";
 import { readWordFile } from "./support/exportedFiles";
 import { expect, test } from "./support/fixtures";
+import { getCenter } from "./support/gallery";
 import { joinGroup, startGroup } from "./support/groups";
 import {
   addDefects,
@@ -168,4 +169,31 @@ test("a search without diacritics opens the exact photo", async ({ openPhone }) 
   await getRow(phone, "Ghế_Trầy xước_01").click();
 
   await expect(phone.page.getByRole("heading", { name: "Ghế_Trầy xước_01" })).toBeVisible();
+});
+
+test("the AQL verdict is in view on a small phone without scrolling", async ({ openPhone }) => {
+  const phone = await openPhone({ contextOptions: { viewport: { width: 360, height: 640 } } });
+  await phone.openTab("aql");
+  await getInput(phone, "Lot size").fill("1200");
+
+  await expect(phone.getText("PASS")).toBeInViewport({ ratio: 1 });
+});
+
+test("a shot dragged to the top of the shot list is the camera's first", async ({ openPhone }) => {
+  const item = { name: "Carton", requiredDescriptions: ["Front view", "Side view", "Label"] };
+  const phone = await openPhone({ reports: [{ title: "Lot A", items: [item] }] });
+  await phone.openReport("Lot A");
+  await phone.getText("Carton").click();
+  await phone.tap("Edit");
+  await phone.getButton("Drag to reorder Label").hover();
+  const from = await getCenter(phone.getButton("Drag to reorder Label"));
+  const to = await getCenter(phone.getButton("Drag to reorder Front view"));
+  await phone.drag(from, { ...to, y: to.y - 10 }, { holdMs: 700 });
+  await expect
+    .poll(() => phone.queryDatabase("select required_descriptions as shots from items"))
+    .toEqual([{ shots: JSON.stringify(["Label", "Front view", "Side view"]) }]);
+
+  await phone.tap("Back");
+  await phone.tap("Take photos");
+  await expect(phone.page.getByLabel("Next file: Carton_Label_01.jpg")).toBeVisible();
 });

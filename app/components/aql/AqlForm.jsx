@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { DEFECT_CLASSES, INSPECTION_LEVELS, evaluateSampling } from "../../domain/aql";
-import { formatSamplingNotes, formatVerdictReason } from "../../i18n/formatAqlTexts";
+import { formatSamplingNotes } from "../../i18n/formatAqlTexts";
 import Banner from "../Banner";
 import Card from "../Card";
 import Section from "../Section";
@@ -8,7 +8,6 @@ import SegmentedControl from "../SegmentedControl";
 import DefectClassRow from "./DefectClassRow";
 import LotSizeField from "./LotSizeField";
 import PlanSummary from "./PlanSummary";
-import VerdictCard from "./VerdictCard";
 
 const LEVEL_OPTIONS = INSPECTION_LEVELS.map((level) => ({ value: level, label: level }));
 
@@ -75,11 +74,6 @@ export default function AqlForm({
           ))}
         </Card>
       </Section>
-      {evaluation ? (
-        <VerdictCard result={evaluation.verdict} reason={formatVerdictReason(t, evaluation)} />
-      ) : (
-        <Banner icon="information-circle-outline" message={t("aql.enterLotSize")} />
-      )}
     </>
   );
 }

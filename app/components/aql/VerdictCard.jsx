@@ -6,8 +6,8 @@ import Icon from "../Icon";
 import { RESULT_APPEARANCE } from "../resultAppearance";
 import styles from "./VerdictCard.styles";
 
-/** A report result or AQL verdict in large type, with the `reason` for it. */
-export default function VerdictCard({ result, reason }) {
+/** A report result or AQL verdict, with the `reason` for it. */
+export default function VerdictCard({ result, reason, isCompact = false }) {
   const { t } = useTranslation();
   const { tone, icon } = RESULT_APPEARANCE[result];
   const { color, surface, border } = tones[tone];
@@ -15,11 +15,15 @@ export default function VerdictCard({ result, reason }) {
     <View
       accessible
       accessibilityLiveRegion="polite"
-      style={[styles.card, { backgroundColor: surface, borderColor: border }]}
+      style={[
+        styles.card,
+        isCompact && styles.compactCard,
+        { backgroundColor: surface, borderColor: border },
+      ]}
     >
-      <Icon name={icon} size={38} color={color} />
+      <Icon name={icon} size={isCompact ? 28 : 38} color={color} />
       <View style={styles.texts}>
-        <AppText variant="heading" color={color}>
+        <AppText variant={isCompact ? "rowTitle" : "heading"} color={color}>
           {t(`result.value.${result}`).toUpperCase()}
         </AppText>
         <AppText variant="secondary">{reason}</AppText>

@@ -11,5 +11,6 @@ export default StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
+  compactCard: { paddingVertical: 6 },
   texts: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import AqlForm from "../../components/aql/AqlForm";
 import AqlHelpButton from "../../components/aql/AqlHelpButton";
+import AqlVerdict from "../../components/aql/AqlVerdict";
 import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
@@ -81,11 +82,14 @@ export default function AqlCalculatorScreen({ navigation }) {
     <Screen
       header={<TabHeader title={t("aql.title")} right={headerControls} />}
       footer={
-        <Button
-          label={t("aql.saveToReport")}
-          disabled={!form.sampling}
-          onPress={openReportPicker}
-        />
+        <>
+          <AqlVerdict sampling={form.sampling} counts={counts} />
+          <Button
+            label={t("aql.saveToReport")}
+            disabled={!form.sampling}
+            onPress={openReportPicker}
+          />
+        </>
       }
     >
       <AqlForm

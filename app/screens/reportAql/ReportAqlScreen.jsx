@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import AqlForm from "../../components/aql/AqlForm";
 import AqlHelpButton from "../../components/aql/AqlHelpButton";
+import AqlVerdict from "../../components/aql/AqlVerdict";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Screen from "../../components/Screen";
@@ -56,7 +57,7 @@ export default function ReportAqlScreen({ navigation, route }) {
     });
   }
 
-  const footer =
+  const mainButton =
     report.sampling && isSaved ? (
       <Button
         label={t("aql.reviewResult")}
@@ -75,7 +76,12 @@ export default function ReportAqlScreen({ navigation, route }) {
           right={<AqlHelpButton />}
         />
       }
-      footer={isReadOnly ? null : footer}
+      footer={
+        <>
+          <AqlVerdict sampling={form.sampling} counts={counts} />
+          {!isReadOnly && mainButton}
+        </>
+      }
     >
       {isReadOnly && <Banner icon="lock-closed" message={t("common.readOnly")} />}
       <AqlForm
