@@ -1,20 +1,12 @@
-import { createShotKey } from "../domain/shotList";
-import { countPhotosByDescription, getItem, setRequiredDescriptions } from "./items";
+import { countShots, createShotKey } from "../domain/shotList";
+import { getItem, setRequiredDescriptions } from "./items";
+import { getItemShots } from "./itemShots";
 import { listItemSummaries } from "./reportSummaries";
 
 /** Returns each required description of an item as `{ description, photoCount }`. */
 export function listShots(database, itemId) {
-  const { reportId, requiredDescriptions } = getItem(database, itemId);
-  const countsByKey = new Map();
-  for (const row of countPhotosByDescription(database, reportId)) {
-    if (row.itemId !== itemId) continue;
-    const key = createShotKey(row.description);
-    countsByKey.set(key, (countsByKey.get(key) ?? 0) + row.rowCount);
-  }
-  return requiredDescriptions.map((description) => ({
-    description,
-    photoCount: countsByKey.get(createShotKey(description)) ?? 0,
-  }));
+  const { descriptionCounts } = getItemShots(database, itemId);
+  return countShots(getItem(database, itemId).requiredDescriptions, descriptionCounts);
 }
 
 /** Returns `{ item, descriptions }` for each item of a report that lacks required descriptions. */

@@ -41,3 +41,19 @@ export function getNextMissingShot(requiredDescriptions, takenDescriptions, curr
   const rotatedShots = [...shots.slice(startIndex), ...shots.slice(0, startIndex)];
   return rotatedShots.find((shot) => !shot.isTaken)?.description ?? null;
 }
+
+/**
+ * Returns `{ description, photoCount }` for each of `descriptions`, summing the rows of
+ * `descriptionCounts` over all spellings of it.
+ */
+export function countShots(descriptions, descriptionCounts) {
+  const countsByKey = new Map();
+  for (const { description, photoCount } of descriptionCounts) {
+    const key = createShotKey(description);
+    countsByKey.set(key, (countsByKey.get(key) ?? 0) + photoCount);
+  }
+  return descriptions.map((description) => ({
+    description,
+    photoCount: countsByKey.get(createShotKey(description)) ?? 0,
+  }));
+}

@@ -59,6 +59,8 @@ export function createCameraSession() {
 
   /** Resolves to expo-camera's `{ uri, width, height }`. */
   async function takePicture() {
+    // A shot can be queued behind a recording, and Android binds no photo output in video mode.
+    setMode("picture");
     await waitUntilReady();
     return withTimeout(view.takePictureAsync(PICTURE_OPTIONS));
   }

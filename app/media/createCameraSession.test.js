@@ -89,3 +89,14 @@ test("the microphone is attached only during a recording with sound", async () =
   await recording;
   expect(session.store.getState().isMuted).toBe(true);
 });
+
+test("a shot queued behind a recording is taken in picture mode", async () => {
+  const session = createReadySession({
+    takePictureAsync: async () => session.store.getState().mode,
+  });
+  session.setMode("video");
+  const modeAtShot = session.takePicture();
+  session.handleReady();
+
+  await expect(modeAtShot).resolves.toBe("picture");
+});

@@ -17,6 +17,8 @@ const DEFAULT_SWITCHES = {
   // `{ type, data }`, reported repeatedly to the camera's `onBarcodeScanned`.
   liveBarcode: null,
   isCameraHanging: false,
+  // Turning this on ends a running recording, as an incoming call does.
+  isRecordingInterrupted: false,
   hasCameraMountError: false,
   // Null means that no position arrives.
   position: { latitude: 10.9804, longitude: 106.6519 },

@@ -42,6 +42,7 @@ export function createFakeCameraView({ switches, fileSystem, createId, readSampl
   return function FakeCameraView({ ref, style, mode, mute = false, ...callbacks }) {
     const sampleName = useStore(switches, selectSampleName);
     const liveBarcode = useStore(switches, (state) => state.liveBarcode);
+    const isRecordingInterrupted = useStore(switches, (state) => state.isRecordingInterrupted);
     const stopRecordingRef = useRef(null);
 
     async function recordAsync({ maxDuration } = {}) {
@@ -76,6 +77,10 @@ export function createFakeCameraView({ switches, fileSystem, createId, readSampl
       reportMount();
       return () => stopRecordingRef.current?.();
     }, []);
+
+    useEffect(() => {
+      if (isRecordingInterrupted) stopRecordingRef.current?.();
+    }, [isRecordingInterrupted]);
 
     useEffect(() => {
       if (!liveBarcode) return undefined;

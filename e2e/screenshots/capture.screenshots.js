@@ -101,6 +101,70 @@ test("blocked states", async ({ openPhone }) => {
   await phone.saveScreenshot("capture/unavailable");
 });
 
+test("notices", async ({ openPhone }) => {
+  const phone = await openSeededCamera(openPhone, {
+    freeBytes: 320e6,
+    locationPermission: "denied",
+  });
+  const { page, t } = phone;
+  await phone.saveScreenshot("capture/low-space");
+
+  await phone.tap(t("capture.options.title"));
+  await page.getByRole("switch", { name: t("capture.options.gpsStamp") }).click();
+  await expect(phone.getText(t("capture.notices.locationDenied"))).toBeVisible();
+  await phone.saveScreenshot("capture/location-denied");
+});
+
+for (const { name, titleKey, query } of [
+  {
+    name: "read-only",
+    titleKey: "capture.readOnlyTitle",
+    query:
+      "insert into sync_scopes (id, kind, role) select id, 'report', 'formerMember' from reports",
+  },
+  {
+    name: "deleted-report",
+    titleKey: "capture.deletedTitle",
+    query: "update reports set deleted_at = 1",
+  },
+]) {
+  test(name, async ({ openPhone }) => {
+    const phone = await openPhone({ reports: [REPORT] });
+    await phone.openReport(REPORT.title);
+    await expect(phone.getButton(phone.t("common.takePhotos"))).toBeVisible();
+    // A direct write notifies no open screen, so the button stays.
+    await phone.queryDatabase(query);
+    await phone.tap(phone.t("common.takePhotos"));
+    await expect(phone.getText(phone.t(titleKey))).toBeVisible();
+    await phone.saveScreenshot(`capture/${name}`);
+  });
+}
+
+test("label reading without a result", async ({ openPhone }) => {
+  const phone = await openPhone({ reports: [REPORT] });
+  const { page, t } = phone;
+  await page.evaluate(() => {
+    window.preview.services.textRecognizer.recognizeText = () =>
+      new Promise((resolve, reject) => Object.assign(window, { rejectRecognition: reject }));
+  });
+  await openLabelSheet(phone, REPORT.title, "Carton_Label_01");
+  await page.waitForFunction(() => window.rejectRecognition);
+  await phone.saveScreenshot("label/reading");
+
+  await page.evaluate(() => window.rejectRecognition(new Error("Recognition failed")));
+  await expect(phone.getText(t("label.failed.title"))).toBeVisible();
+  await phone.saveScreenshot("label/failed");
+
+  await page.mouse.click(10, 10);
+  await page.evaluate((accountId) => {
+    const { fileSystem } = window.preview.services;
+    fileSystem.remove(`${fileSystem.documentDirectoryUri}accounts/${accountId}/originals/`);
+  }, phone.account.id);
+  await phone.tap(t("viewer.readLabel"));
+  await expect(phone.getText(t("label.missing.title"))).toBeVisible();
+  await phone.saveScreenshot("label/missing-file");
+});
+
 test("label reading", async ({ openPhone }) => {
   const phone = await openPhone({ reports: [REPORT] });
   const { page, t } = phone;

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { press, renderCaptureScreen } from "../../../dev/testing/renderCaptureScreen";
 import { addTallies, insertDefect, listDefects } from "../../database/defects";
+import { getReportStatus, saveSignature } from "../../database/findings";
 
 async function renderDefectMode(options) {
   const context = await renderCaptureScreen(options);
@@ -102,4 +103,47 @@ test("opened for a defect, it adds photos to that record", async () => {
   });
 
   expect(await shoot()).toMatchObject([{ name: "Chair_Dent_01", defectId: "defect-1" }]);
+});
+
+describe("on a signed report", () => {
+  async function renderSignedDefect() {
+    const context = await renderCaptureScreen({
+      prepare: ({ database }, { id: reportId, items }) => {
+        const fields = { reportId, itemId: items[0].id, description: "Dent", defectClass: "minor" };
+        const defect = insertDefect(database, fields);
+        saveSignature(database, reportId, "inspector", { name: "Linh", strokes: [[[0, 0]]] });
+        return { defectId: defect.id };
+      },
+    });
+    const getSignature = () =>
+      getReportStatus(context.database, context.report.id).signatures.inspector;
+    return { ...context, getSignature };
+  }
+
+  test("another photo of a recorded defect keeps the signature", async () => {
+    const { shoot, getSignature } = await renderSignedDefect();
+    await shoot();
+
+    expect(getSignature()).toMatchObject({ name: "Linh" });
+  });
+
+  test("entering defect mode without a shot keeps the signature", async () => {
+    const { getSignature, t } = await renderSignedDefect();
+    await press("Done");
+    await press("Defect");
+
+    expect(screen.queryByText(t("result.guard.title"))).toBeNull();
+    expect(getSignature()).toMatchObject({ name: "Linh" });
+  });
+
+  test("a shot of a new defect is taken only after the signature is cleared", async () => {
+    const { listPhotos, waitForPhotos, getSignature, t } = await renderSignedDefect();
+    await press("Scratch");
+    await press("Take photo");
+    expect(listPhotos()).toEqual([]);
+
+    await press(t("result.guard.confirm"));
+    await waitForPhotos(1);
+    expect(getSignature()).toBeNull();
+  });
 });

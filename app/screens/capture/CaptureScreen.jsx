@@ -26,7 +26,13 @@ export default function CaptureScreen({ route }) {
 
   function renderBlockingState() {
     if (!report || report.deletedAt) {
-      return <EmptyState icon="trash-outline" title={t("capture.deletedTitle")} />;
+      return (
+        <EmptyState
+          icon="trash-outline"
+          title={t("capture.deletedTitle")}
+          message={t("capture.deletedMessage")}
+        />
+      );
     }
     if (isReadOnly) {
       return (

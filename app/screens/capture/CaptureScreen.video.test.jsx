@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { press, renderCaptureScreen } from "../../../dev/testing/renderCaptureScreen";
 import { getPhotoFileName } from "../../domain/photoNaming";
@@ -97,4 +97,27 @@ test("leaving the app stops the recording and saves it before the camera unmount
 
   expect(cameraCounts).toEqual([1]);
   expect(screen.queryByTestId("camera")).toBeNull();
+});
+
+test("closing the screen before a recording has begun cancels it", async () => {
+  const { services, switches, getCurrentRoute } = await renderCaptureScreen();
+  let resolvePermission;
+  services.camera.getMicrophonePermission = () =>
+    new Promise((resolve) => (resolvePermission = resolve));
+  await press("Record video");
+  await press("Close");
+  switches.setState({ microphonePermission: "granted" });
+  await act(async () => resolvePermission({ granted: true }));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe("Previous"), { timeout: 5000 });
+  expect(switches.calls).toEqual([]);
+});
+
+test("a recording that the phone ends is saved, with a notice", async () => {
+  const { switches, waitForPhotos, t } = await renderCaptureScreen();
+  await startRecording("Record video");
+  await act(async () => switches.setState({ isRecordingInterrupted: true }));
+  await waitForPhotos(1);
+
+  expect(screen.getByText(t("capture.notices.videoInterrupted"))).toBeTruthy();
 });

@@ -36,7 +36,7 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
   const [flashMode, setFlashMode] = useState("off");
   const [openSheet, setOpenSheet] = useState(null);
 
-  const { notice, showNotice, dismissNotice } = useNotice();
+  const { notice, showNotice, dismissNotice, dismissPersistentNotice } = useNotice();
   const gpsStamp = useGpsStamp(showNotice);
   const { importPhotos, isImporting } = useLibraryImport(showNotice);
   const shutter = useShutter({ session, gpsStamp, isVisible, showNotice });
@@ -65,9 +65,10 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
     if (!item) return setOpenSheet("item");
     const hint = getMissingChoiceHint();
     if (hint) return showNotice(hint);
+    if (draft && !(await defectMode.confirmShot())) return;
 
     // During a burst, the user has not yet seen that an earlier shot failed.
-    if (notice?.isPersistent && !shutter.isBusy) dismissNotice();
+    if (!shutter.isBusy) dismissPersistentNotice();
     const finishShot = selection.beginShot();
     const filing = { itemId: item.id, description: selection.description };
     if (draft) filing.defect = defectMode.lockDraft(item.id);

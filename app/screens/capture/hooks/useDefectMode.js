@@ -43,14 +43,16 @@ export default function useDefectMode(reportId, initialDefect) {
     setDraft({ ...draft, ...fields, id: database.createId(), isLocked: false });
   }
 
-  async function enterMode() {
-    if (await confirmFindingsChange()) startNewDraft({ defectClass: null, description: null });
-  }
-
   function selectDescription(description) {
     if (description === draft.description) return;
     if (draft.isLocked) startNewDraft({ description });
     else setDraft({ ...draft, description });
+  }
+
+  /** Resolves to whether to shoot. A shot that adds a record to a signed report asks first. */
+  async function confirmShot() {
+    const hasRecord = Boolean(storedDefect) && !storedDefect.deletedAt;
+    return hasRecord || confirmFindingsChange();
   }
 
   /** Locks the draft and returns the `defect` that saveCapture takes. */
@@ -71,7 +73,7 @@ export default function useDefectMode(reportId, initialDefect) {
     record: isRecorded ? storedDefect : null,
     tallyCount: draft?.defectClass && !draft.isLocked ? tallies.length : 0,
     isAttachingToTally: Boolean(storedDefect?.isTally),
-    enterMode,
+    enterMode: () => startNewDraft({ defectClass: null, description: null }),
     leaveMode: () => setDraft(null),
     selectClass: (defectClass) =>
       defectClass !== draft.defectClass && startNewDraft({ defectClass }),
@@ -79,6 +81,7 @@ export default function useDefectMode(reportId, initialDefect) {
     handleItemChange: () => draft?.isLocked && startNewDraft(),
     setIsAttachingToTally: (isAttaching) =>
       isAttaching ? setDraft({ ...draft, id: tallies[0].id }) : startNewDraft(),
+    confirmShot,
     lockDraft,
     changeQuantity,
   };

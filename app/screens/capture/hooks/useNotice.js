@@ -1,25 +1,47 @@
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
+import { showToast } from "../../../stores/showToast";
 
 const NOTICE_DURATION_MS = 5000;
 
 /**
  * The notice in the top row. `showNotice` takes showToast's arguments, plus `isPersistent` for a
- * notice that must not be missed and therefore stays until it is dismissed.
+ * notice that must not be missed: it stays until it is dismissed, and returns after a later timed
+ * notice. Once the screen has closed, a notice is shown as a toast.
  */
 export default function useNotice() {
-  const [notice, setNotice] = useState(null);
-  const dismissNotice = useCallback(() => setNotice(null), []);
-  const showNotice = useCallback((message, options) => {
+  const [timedNotice, setTimedNotice] = useState(null);
+  const [persistentNotice, setPersistentNotice] = useState(null);
+  const isClosed = useRef(false);
+
+  const showNotice = useCallback((message, { isPersistent, ...options } = {}) => {
+    if (isClosed.current) {
+      showToast(message, options);
+      return;
+    }
     AccessibilityInfo.announceForAccessibility(message);
-    setNotice({ message, tone: "accent", ...options });
+    const notice = { message, tone: "accent", ...options };
+    setTimedNotice(isPersistent ? null : notice);
+    if (isPersistent) setPersistentNotice(notice);
   }, []);
 
   useEffect(() => {
-    if (!notice || notice.isPersistent) return undefined;
-    const timer = setTimeout(dismissNotice, NOTICE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [notice, dismissNotice]);
+    isClosed.current = false;
+    return () => {
+      isClosed.current = true;
+    };
+  }, []);
 
-  return { notice, showNotice, dismissNotice };
+  useEffect(() => {
+    if (!timedNotice) return undefined;
+    const timer = setTimeout(() => setTimedNotice(null), NOTICE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [timedNotice]);
+
+  return {
+    notice: timedNotice ?? persistentNotice,
+    showNotice,
+    dismissNotice: () => (timedNotice ? setTimedNotice(null) : setPersistentNotice(null)),
+    dismissPersistentNotice: () => setPersistentNotice(null),
+  };
 }

@@ -4,7 +4,7 @@ import { listItems } from "../../../database/items";
 import { getLatestPhoto } from "../../../database/photos";
 import { items as itemsTable, photos } from "../../../database/schema/reportTables";
 import { addRecentDescription, listChipDescriptions } from "../../../domain/descriptionChoices";
-import { createShotKey, getNextMissingShot, getShotListProgress } from "../../../domain/shotList";
+import { countShots, getNextMissingShot, getShotListProgress } from "../../../domain/shotList";
 import { translateDescription } from "../../../domain/suggestionSets";
 import useAccountContext from "../../../hooks/useAccountContext";
 import useAccountPreference from "../../../hooks/useAccountPreference";
@@ -14,15 +14,9 @@ import useLiveQuery from "../../../hooks/useLiveQuery";
 const NO_DESCRIPTIONS = [];
 
 function createChips(descriptions, requiredDescriptions, descriptionCounts) {
-  const countsByKey = new Map();
-  for (const { description, photoCount } of descriptionCounts) {
-    const key = createShotKey(description);
-    countsByKey.set(key, (countsByKey.get(key) ?? 0) + photoCount);
-  }
-  return descriptions.map((description) => ({
-    description,
-    photoCount: countsByKey.get(createShotKey(description)) ?? 0,
-    isRequired: requiredDescriptions.includes(description),
+  return countShots(descriptions, descriptionCounts).map((shot) => ({
+    ...shot,
+    isRequired: requiredDescriptions.includes(shot.description),
   }));
 }
 

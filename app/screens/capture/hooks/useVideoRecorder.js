@@ -16,17 +16,26 @@ export default function useVideoRecorder({ session, isVisible, showNotice }) {
   const [isSoundOn, setIsSoundOn] = useAccountPreference("isVideoSoundOn", true);
   const [startedAt, setStartedAt] = useState(null);
   const stopController = useRef(null);
+  const isPermissionDialogOpen = useRef(false);
 
   useEffect(() => {
-    if (!isVisible) stopController.current?.abort();
+    // Android reports the app as backgrounded during its permission dialog.
+    if (!isVisible && !isPermissionDialogOpen.current) stopController.current?.abort();
   }, [isVisible]);
+
+  async function showPermissionDialog() {
+    isPermissionDialogOpen.current = true;
+    try {
+      return await camera.requestMicrophonePermission();
+    } finally {
+      isPermissionDialogOpen.current = false;
+    }
+  }
 
   /** A denial turns the sound switch off, so the user is not asked again at every video. */
   async function requestMicrophone() {
     const permission = await camera.getMicrophonePermission();
-    const { granted } = permission.granted
-      ? permission
-      : await camera.requestMicrophonePermission();
+    const { granted } = permission.granted ? permission : await showPermissionDialog();
     if (!granted) {
       setIsSoundOn(false);
       showNotice(t("capture.notices.microphoneDenied"));
@@ -36,9 +45,8 @@ export default function useVideoRecorder({ session, isVisible, showNotice }) {
 
   /** Resolves to `{ uri, takenAt, durationMs }` when the recording ends, or null if none began. */
   async function recordVideo() {
-    // Android reports the app as backgrounded during its permission dialog, which must not abort.
-    const hasSound = isSoundOn && (await requestMicrophone());
     stopController.current = new AbortController();
+    const hasSound = isSoundOn && (await requestMicrophone());
     const maxFileSize = Math.min(MAX_VIDEO_BYTES, fileSystem.getFreeBytes() - RESERVED_FREE_BYTES);
     let takenAt;
     try {
@@ -58,12 +66,14 @@ export default function useVideoRecorder({ session, isVisible, showNotice }) {
   }
 
   function announceSaved(video) {
-    const isAtLimit =
-      !stopController.current.signal.aborted &&
-      video.byteSize >= MAX_VIDEO_BYTES * LIMIT_REACHED_RATIO;
-    showNotice(t(isAtLimit ? "capture.notices.videoLimit" : "capture.notices.videoSaved"), {
-      tone: isAtLimit ? "accent" : "success",
-      isPersistent: isAtLimit,
+    if (stopController.current.signal.aborted) {
+      showNotice(t("capture.notices.videoSaved"), { tone: "success" });
+      return;
+    }
+    // Below the size limit, the phone ended it: the disk filled, or a call took the camera.
+    const isAtLimit = video.byteSize >= MAX_VIDEO_BYTES * LIMIT_REACHED_RATIO;
+    showNotice(t(`capture.notices.${isAtLimit ? "videoLimit" : "videoInterrupted"}`), {
+      isPersistent: true,
     });
   }
 
