@@ -4,6 +4,9 @@ import { renderScreen } from "../../../dev/testing/renderScreen";
 import { fillInput, pressButton } from "../../../dev/testing/screenActions";
 import SearchScreen from "./SearchScreen";
 
+// The list renders further rows from a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 let item, getCurrentRoute;
 
 beforeEach(async () => {

@@ -5,6 +5,9 @@ import { pressButton } from "../../../dev/testing/screenActions";
 import { getItem } from "../../database/items";
 import ShotListScreen from "./ShotListScreen";
 
+// The list renders further rows from a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 let getDescriptions;
 
 beforeEach(async () => {
