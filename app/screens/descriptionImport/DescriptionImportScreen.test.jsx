@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { pressButton } from "../../../dev/testing/pressButton";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { listDescriptionLists } from "../../database/descriptionLists";
 import { readWorkbook } from "../../export/workbookImport/readWorkbook";

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
-import { pressButton } from "../../../dev/testing/pressButton";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { createDescriptionList, getDescriptionList } from "../../database/descriptionLists";
 import DescriptionListScreen from "./DescriptionListScreen";

@@ -1,12 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
-import { pressButton } from "../../../dev/testing/pressButton";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
-import { getAccountSettings } from "../../database/accountSettings";
+import { getAccountSettings, updateAccountSettings } from "../../database/accountSettings";
 import { runExport } from "../../export/runExport";
 import ExportScreen from "./ExportScreen";
 
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("../../export/runExport", () => ({ runExport: jest.fn() }));
 
 const JOB = {
@@ -27,6 +29,25 @@ async function renderExport() {
   return renderScreen(ExportScreen, { account, params: { reportId: report.id } });
 }
 
+function rejectOnAbort(_, { signal }) {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener("abort", () => reject({ code: "cancelled" })),
+  );
+}
+
+/** Makes the next export reject with `code`, and the one after it succeed. */
+function failNextExport(code) {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  runExport.mockRejectedValueOnce({ code }).mockResolvedValueOnce({ job: JOB, skippedNames: [] });
+}
+
+const getLastRequest = () => runExport.mock.lastCall[1];
+
+beforeEach(() => {
+  runExport.mockReset();
+  useKeepAwake.mockClear();
+});
+
 test("missing planned shots are pointed out before generating", async () => {
   await renderExport();
   expect(screen.getByText("2 planned shots are missing")).toBeOnTheScreen();
@@ -46,25 +67,55 @@ test("skipped photos are listed by name", async () => {
 });
 
 test("Cancel aborts the export and offers Generate again", async () => {
-  runExport.mockImplementationOnce(
-    (_, { signal }) =>
-      new Promise((_resolve, reject) =>
-        signal.addEventListener("abort", () => reject({ code: "cancelled" })),
-      ),
-  );
+  runExport.mockImplementationOnce(rejectOnAbort);
   await renderExport();
   await pressButton("Generate");
   await pressButton("Cancel");
   expect(screen.getByRole("button", { name: "Generate" })).toBeOnTheScreen();
 });
 
+test("the screen stays awake while an export is building", async () => {
+  runExport.mockImplementationOnce(rejectOnAbort);
+  await renderExport();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await pressButton("Generate");
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
 test("Retry after a full disk finishes the export", async () => {
-  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-  runExport
-    .mockRejectedValueOnce({ code: "diskFull" })
-    .mockResolvedValueOnce({ job: JOB, skippedNames: [] });
+  failNextExport("diskFull");
   await renderExport();
   await pressButton("Generate");
   await pressButton("Retry");
   expect(screen.getByText("Your report is ready")).toBeOnTheScreen();
+});
+
+test("Retry uses the settings that changed since the failure", async () => {
+  failNextExport("diskFull");
+  const { database } = await renderExport();
+  await pressButton("Generate");
+  const exportOptions = { format: "pdf", quality: "email" };
+  act(() => {
+    updateAccountSettings(database, { exportOptions });
+  });
+  await pressButton("Retry");
+  expect(getLastRequest().options).toMatchObject(exportOptions);
+});
+
+test("Retry of a zip keeps the quality that was chosen for it", async () => {
+  failNextExport("diskFull");
+  await renderExport();
+  await pressButton("Zip");
+  await pressButton(/^Original/);
+  await pressButton("Retry");
+  expect(getLastRequest()).toMatchObject({ isZip: true, options: { quality: "original" } });
+});
+
+test("choosing another quality removes a size error", async () => {
+  failNextExport("wordTooLarge");
+  const { t } = await renderExport();
+  await pressButton("Generate");
+  await pressButton("Change");
+  await pressButton(/^High/);
+  expect(screen.queryByText(t("exporting.errors.wordTooLarge"))).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
-import { pressButton } from "../../../dev/testing/pressButton";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { insertDefect } from "../../database/defects";
 import { listItems } from "../../database/items";

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { CHAIR_REPORT } from "../../../dev/seed/sampleReports";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
-import { pressButton } from "../../../dev/testing/pressButton";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { renderScreen } from "../../../dev/testing/renderScreen";
 import { getAccountSettings } from "../../database/accountSettings";
 import { listItems } from "../../database/items";
