@@ -85,3 +85,16 @@ test("an earlier export can be shared again after a restart", async ({ openPhone
   await phone.getText(firstFile.fileName).click();
   expect((await shareFile(phone)).bytes.equals(firstFile.bytes)).toBe(true);
 });
+
+test("a client reads the PDF from its QR link", async ({ openPhone, request }) => {
+  const phone = await openExport(openPhone, LOCATED_REPORT, { plan: "pro" });
+  await phone.page.getByRole("radio", { name: "PDF" }).click();
+  await phone.tap("Generate");
+  await phone.getText("Share by QR code").click();
+  await phone.tap("Create QR code");
+
+  const response = await request.get(await phone.getText(/^https?:/).innerText());
+
+  expect(response.headers()["content-type"]).toBe("application/pdf");
+  expect((await readPdfFile(await response.body())).text).toContain("Carton_Side view_01");
+});

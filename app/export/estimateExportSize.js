@@ -5,7 +5,7 @@ import { DEFAULT_EXPORT_OPTIONS, getDocumentQuality, isPhotoInDocument } from ".
 import {
   EMAIL_STEPS,
   estimateOverheadBytes,
-  MAX_ARCHIVE_BYTES,
+  findSizeErrorCode,
   MAX_EMAIL_BYTES,
 } from "./sizeLimits";
 
@@ -23,7 +23,10 @@ function estimatePhotoBytes({ byteSize }, quality) {
   return quality === "original" ? byteSize : Math.min(byteSize, TYPICAL_BYTES[quality]);
 }
 
-/** Returns `{ byteSize, isPossible }` for each photo quality, from the database alone. */
+/**
+ * Returns `{ byteSize, errorCode }` for each photo quality, from the database alone. `errorCode` is
+ * null, or the ExportError code with which an export of that size would be refused.
+ */
 export function estimateExportSizes(database, reportId, { options, isZip = false }) {
   const rows = listReportPhotos(database, reportId, ESTIMATE_COLUMNS);
   const photos = rows.filter(({ kind }) => kind === "photo");
@@ -31,36 +34,35 @@ export function estimateExportSizes(database, reportId, { options, isZip = false
   const completeOptions = { ...DEFAULT_EXPORT_OPTIONS, ...options };
   const documentPhotos = photos.filter((photo) => isPhotoInDocument(photo, completeOptions));
 
-  function estimateBytes(quality) {
+  function estimateSize(quality) {
     const documentQuality = getDocumentQuality(quality, isZip);
     const documentBytes =
       estimateOverheadBytes(photos.length) +
       sumBy(documentPhotos, (photo) => estimatePhotoBytes(photo, documentQuality));
-    if (!isZip) return documentBytes;
-    return (
-      documentBytes +
+    const fileBytes =
       sumBy(photos, (photo) => estimatePhotoBytes(photo, quality)) +
-      sumBy(videos, (video) => video.byteSize ?? 0)
-    );
+      sumBy(videos, (video) => video.byteSize ?? 0);
+    const outputBytes = documentBytes + (isZip ? fileBytes : 0);
+    const { format } = completeOptions;
+    return {
+      byteSize: outputBytes,
+      errorCode: findSizeErrorCode({ format, documentBytes, outputBytes }),
+    };
   }
 
-  function estimateSize(quality) {
-    const byteSize = estimateBytes(quality);
-    return { byteSize, isPossible: byteSize <= MAX_ARCHIVE_BYTES };
+  function estimateEmailSize(standardBytes) {
+    const { byteSize } = estimateSize("email");
+    if (byteSize >= MAX_EMAIL_BYTES) return { byteSize, errorCode: "emailSizeUnreachable" };
+    return { byteSize: Math.min(standardBytes, MAX_EMAIL_BYTES), errorCode: null };
   }
 
-  function estimateEmailSize() {
-    const smallestBytes = estimateBytes("email");
-    if (smallestBytes >= MAX_EMAIL_BYTES) return { byteSize: smallestBytes, isPossible: false };
-    return { byteSize: Math.min(estimateBytes("standard"), MAX_EMAIL_BYTES), isPossible: true };
-  }
-
+  const standard = estimateSize("standard");
   return {
     photoCount: photos.length,
     videoCount: videos.length,
     sizes: {
-      email: estimateEmailSize(),
-      standard: estimateSize("standard"),
+      email: estimateEmailSize(standard.byteSize),
+      standard,
       high: estimateSize("high"),
       original: estimateSize("original"),
     },

@@ -101,7 +101,7 @@ describe.each(EXPORT_VARIANTS)("$name", ({ options, readFile }) => {
 
     const { text } = await readExport(fixture);
 
-    const emoji = options.format === "pdf" ? "" : "😀 ";
+    const emoji = options.format === "pdf" ? "□ " : "😀 ";
     expect(text).toContain(`=SUM(A1) <b>& ${emoji}ab _x0041_`);
     expect(text).toContain("004512");
   });

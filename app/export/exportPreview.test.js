@@ -62,12 +62,27 @@ describe("estimateExportSizes", () => {
   test("says that videos in a zip cannot fit in an e-mail", async () => {
     const sizes = await estimateSizes(1, { kind: "video", byteSize: 30e6 }, { isZip: true });
 
-    expect(sizes.email.isPossible).toBe(false);
+    expect(sizes.email.errorCode).toBe("emailSizeUnreachable");
   });
 
   test("rules out only the qualities at which a zip would pass 3.5 GB", async () => {
     const sizes = await estimateSizes(100, { byteSize: 40e6 }, { isZip: true });
 
-    expect([sizes.high.isPossible, sizes.original.isPossible]).toEqual([true, false]);
+    expect([sizes.high.errorCode, sizes.original.errorCode]).toEqual([null, "zipTooLarge"]);
+  });
+
+  test.each([
+    ["docx", "wordTooLarge"],
+    ["pdf", null],
+  ])("gives 600 MB of originals in a %s the error code %s", async (format, expectedCode) => {
+    const sizes = await estimateSizes(200, { byteSize: 3e6 }, { options: { format } });
+
+    expect(sizes.original.errorCode).toBe(expectedCode);
+  });
+
+  test("allows 600 MB of originals in a zip, whose Word file holds Standard photos", async () => {
+    const sizes = await estimateSizes(200, { byteSize: 3e6 }, { isZip: true });
+
+    expect(sizes.original.errorCode).toBeNull();
   });
 });

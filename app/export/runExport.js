@@ -15,8 +15,8 @@ import { createReportDocument } from "./model/createReportDocument";
 import { readReportData } from "./model/readReportData";
 import {
   estimateOverheadBytes,
+  findSizeErrorCode,
   isDiskFull,
-  MAX_ARCHIVE_BYTES,
   MAX_EMAIL_BYTES,
 } from "./sizeLimits";
 
@@ -29,13 +29,15 @@ const WRITER_LOADERS = {
 };
 
 /** Refuses, before anything is written, a file that is too large for its format or the disk. */
-function checkCapacity(fileSystem, mediaEntries, isZip) {
+function checkCapacity(fileSystem, mediaEntries, { format, isZip }) {
   const overheadBytes = estimateOverheadBytes(mediaEntries.length);
   const outputBytes = getMediaBytes(mediaEntries) + overheadBytes;
-  if (outputBytes > MAX_ARCHIVE_BYTES) {
-    throw new ExportError("zipTooLarge", `${outputBytes} bytes exceed ${MAX_ARCHIVE_BYTES}`);
-  }
   const documentBytes = sumBy(mediaEntries, ({ image }) => image?.byteSize ?? 0) + overheadBytes;
+  const errorCode = findSizeErrorCode({ format, documentBytes, outputBytes });
+  if (errorCode) {
+    const sizes = `documentBytes ${documentBytes}, outputBytes ${outputBytes}`;
+    throw new ExportError(errorCode, `The export is too large for format ${format}: ${sizes}`);
+  }
   const requiredBytes = outputBytes + (isZip ? documentBytes : 0);
   if (requiredBytes > fileSystem.getFreeBytes()) {
     throw new ExportError("diskFull", `The export needs ${requiredBytes} free bytes`);
@@ -47,7 +49,7 @@ function classifyError(error, fileSystem) {
   return new ExportError("diskFull", "A write failed on a full disk", { cause: error });
 }
 
-/** Writes the file of `job`, and resolves to `{ byteSize, skippedNames }`. */
+/** Writes the file of `job`, and resolves to `{ byteSize, skippedNames, unsupportedCharacters }`. */
 async function buildFile(context, { job, data, baseName, t, progress }) {
   const { options, isZip } = job;
   const { fileSystem } = context.services;
@@ -62,13 +64,14 @@ async function buildFile(context, { job, data, baseName, t, progress }) {
     temporaryDirectoryUri,
     progress,
   });
-  checkCapacity(fileSystem, entries, isZip);
+  checkCapacity(fileSystem, entries, job);
 
   const documentUri = isZip ? `${temporaryDirectoryUri}document.${job.format}` : outputUri;
   await progress.startStage("writing", entries.filter(({ image }) => image).length);
   const reportDocument = createReportDocument({ ...data, mediaEntries: entries, logo, options, t });
   const writeDocument = WRITER_LOADERS[job.format]();
-  await writeDocument(reportDocument, { fileSystem, outputUri: documentUri, options, progress });
+  const output = { fileSystem, outputUri: documentUri, options, progress };
+  const { unsupportedCharacters = [] } = (await writeDocument(reportDocument, output)) ?? {};
 
   if (isZip) {
     const writeZip = WRITER_LOADERS.zip();
@@ -87,12 +90,13 @@ async function buildFile(context, { job, data, baseName, t, progress }) {
   if (options.quality === "email" && byteSize >= MAX_EMAIL_BYTES) {
     throw new ExportError("emailSizeUnreachable", `${byteSize} bytes exceed ${MAX_EMAIL_BYTES}`);
   }
-  return { byteSize, skippedNames };
+  return { byteSize, skippedNames, unsupportedCharacters };
 }
 
 /**
- * Exports a report in its own language, and resolves to `{ job, skippedNames }`. After a
- * rejection, which is an ExportError for every expected cause, no file and no job remain.
+ * Exports a report in its own language. Resolves to `{ job, skippedNames, unsupportedCharacters }`,
+ * whose last two list the photos and the characters that the file lacks. After a rejection, which
+ * is an ExportError for every expected cause, no file and no job remain.
  *
  * @param {{ database: object, mediaStorage: object, services: object }} context
  * @param {object} request
@@ -117,7 +121,7 @@ export async function runExport(context, { reportId, options, isZip = false, sig
 
   try {
     const progress = createProgressTracker({ signal, onProgress });
-    const { byteSize, skippedNames } = await buildFile(context, {
+    const { byteSize, ...omissions } = await buildFile(context, {
       job,
       data,
       baseName,
@@ -125,7 +129,7 @@ export async function runExport(context, { reportId, options, isZip = false, sig
       progress,
     });
     const fields = { state: "done", filePath: getExportPath(job), byteSize };
-    return { job: updateExportJob(database, job.id, fields), skippedNames };
+    return { job: updateExportJob(database, job.id, fields), ...omissions };
   } catch (error) {
     // Classified first, because the cleanup frees the space that the partial file took.
     const classifiedError = classifyError(error, context.services.fileSystem);

@@ -193,6 +193,16 @@ describe("size limits", () => {
     expectNothingLeft(fixture);
   });
 
+  test("refuses a Word file over 512 MB, which Word would not open", async () => {
+    const fixture = await createFixture();
+    fakeFileSize(fixture, await fixture.addPhoto(fixture.item, "Top"), 520e6);
+
+    await expect(fixture.exportReport({ quality: "original" })).rejects.toMatchObject({
+      code: "wordTooLarge",
+    });
+    expectNothingLeft(fixture);
+  });
+
   test("refuses a file that is larger than the free space", async () => {
     const fixture = await createFixtureWithVideo(100e6);
     fixture.switches.setState({ freeBytes: 50e6 });

@@ -53,3 +53,21 @@ test("progress and skipped photos", async ({ openPhone }) => {
   await phone.getButton(phone.t("common.share")).waitFor({ timeout: 60_000 });
   await phone.saveScreenshot("export/skipped");
 });
+
+test("characters that the PDF lacks", async ({ openPhone }) => {
+  const phone = await openExport(openPhone, { ...CHAIR_REPORT, factory: "东莞市华美家具有限公司" });
+  await phone.page.getByRole("radio", { name: "PDF" }).click();
+  await phone.tap(phone.t("exporting.generate"));
+  await phone.getButton(phone.t("common.share")).waitFor();
+  await phone.saveScreenshot("export/unsupported-characters");
+});
+
+test("originals that are too large for Word", async ({ openPhone }) => {
+  const photos = [{ description: "Side view", byteSize: 600e6 }];
+  const phone = await openExport(openPhone, {
+    title: "Lot A",
+    items: [{ name: "Carton", photos }],
+  });
+  await phone.getText(phone.t("exporting.quality")).click();
+  await phone.saveScreenshot("export/quality");
+});

@@ -1,3 +1,4 @@
+import { DEFECT_CLASSES } from "../../domain/aql";
 import { getPhotoFileName } from "../../domain/photoNaming";
 import { createFormatters } from "../../i18n/createFormatters";
 import { joinDetails } from "../../utils/text";
@@ -6,33 +7,47 @@ import { createCellFactory } from "./cells";
 import { groupDefects } from "./defectTables";
 import { cleanText, truncateText } from "./documentText";
 import { createSampleTable, createSeriesTable } from "./measurementTables";
-import { createStamps } from "./photoStamps";
+import { createStampFactory } from "./photoStamps";
 import { createFieldTable, createSummarySections } from "./summarySections";
 
 // The page header and footer have a fixed height. The first page shows these texts in full.
 const MAX_HEADER_FIELD_LENGTH = 26;
 const MAX_FOOTER_TITLE_LENGTH = 70;
 
+const NO_CLASS_LABEL = { classCell: null, classSuffix: "" };
+
+/** Returns the caption fields of each defect class, which all of its photos share. */
+function createClassLabels({ cells }) {
+  return new Map(
+    DEFECT_CLASSES.map((defectClass) => {
+      const classCell = cells.createClassCell(defectClass);
+      // The no-break space keeps the dot from ending a line.
+      return [defectClass, { classCell, classSuffix: ` ·\u00a0${classCell.text}` }];
+    }),
+  );
+}
+
 /** Numbers the photos through the whole report, whether or not this layout shows them. */
 function createPhotos(mediaEntries, options, locale) {
+  const classLabels = createClassLabels(locale);
+  const createStamps = createStampFactory(options, locale);
   return mediaEntries
     .filter(({ photo }) => photo.kind === "photo")
-    .map(({ photo, image }, index) => ({
-      number: index + 1,
-      itemId: photo.itemId,
-      defectId: photo.defectId,
-      name: cleanText(photo.name),
-      caption: `${index + 1}. ${cleanText(photo.name)}`,
-      description: cleanText(photo.description),
-      defectClass: photo.defectClass,
-      classCell: photo.defectClass ? locale.cells.createClassCell(photo.defectClass) : null,
-      // The no-break space keeps the dot from ending a line.
-      classSuffix: photo.defectClass
-        ? ` ·\u00a0${locale.t(`document.columns.${photo.defectClass}`)}`
-        : "",
-      stamps: createStamps(photo, options, locale),
-      image,
-    }));
+    .map(({ photo, image }, index) => {
+      const name = cleanText(photo.name);
+      return {
+        number: index + 1,
+        itemId: photo.itemId,
+        defectId: photo.defectId,
+        name,
+        caption: `${index + 1}. ${name}`,
+        description: cleanText(photo.description),
+        defectClass: photo.defectClass,
+        ...(classLabels.get(photo.defectClass) ?? NO_CLASS_LABEL),
+        stamps: createStamps(photo),
+        image,
+      };
+    });
 }
 
 function createItems({ items, seriesList, mediaEntries }, photos, locale) {

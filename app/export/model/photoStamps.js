@@ -35,23 +35,30 @@ function createCoordinateCell(degrees) {
 }
 
 /**
- * Returns the cells `date`, `time`, `latitude` and `longitude` of `photo`, and their text in `parts`.
- * A stamp that is off is absent from the model, so that no writer can reveal it.
+ * Returns a function that gives the cells `date`, `time`, `latitude` and `longitude` of a photo,
+ * and their text in `parts`. A stamp that is off is absent, so that no writer can reveal it.
  */
-export function createStamps(photo, { stampDate, stampTime, stampGps }, locale) {
-  const clockDate = getClockDate(photo);
-  const stamps = {};
-  if (clockDate && stampDate) {
-    stamps.date = createDateCell(clockDate.toISOString().slice(0, 10), locale);
-  }
-  if (clockDate && stampTime) stamps.time = createTimeCell(clockDate);
-  if (stampGps && photo.latitude !== null && photo.longitude !== null) {
-    stamps.latitude = createCoordinateCell(photo.latitude);
-    stamps.longitude = createCoordinateCell(photo.longitude);
-  }
-  const parts = [
-    [stamps.date?.text, stamps.time?.text].filter(Boolean).join(" "),
-    stamps.latitude && `${stamps.latitude.text}, ${stamps.longitude.text}`,
-  ];
-  return { ...stamps, parts: parts.filter(Boolean) };
+export function createStampFactory({ stampDate, stampTime, stampGps }, locale) {
+  // Formatting a date is slow, and a report's photos span a day or two.
+  const dateCells = {};
+
+  return function createStamps(photo) {
+    const clockDate = getClockDate(photo);
+    const stamps = {};
+    if (clockDate && stampDate) {
+      const calendarDate = clockDate.toISOString().slice(0, 10);
+      dateCells[calendarDate] ??= createDateCell(calendarDate, locale);
+      stamps.date = dateCells[calendarDate];
+    }
+    if (clockDate && stampTime) stamps.time = createTimeCell(clockDate);
+    if (stampGps && photo.latitude !== null && photo.longitude !== null) {
+      stamps.latitude = createCoordinateCell(photo.latitude);
+      stamps.longitude = createCoordinateCell(photo.longitude);
+    }
+    const parts = [
+      [stamps.date?.text, stamps.time?.text].filter(Boolean).join(" "),
+      stamps.latitude && `${stamps.latitude.text}, ${stamps.longitude.text}`,
+    ];
+    return { ...stamps, parts: parts.filter(Boolean) };
+  };
 }

@@ -5,7 +5,25 @@ import { getReportFindings } from "../../database/findings";
 import { listItems } from "../../database/items";
 import { listReportSeries } from "../../database/measurements";
 import { listReportPhotos } from "../../database/photos";
+import { photos } from "../../database/schema/reportTables";
 import { getSyncScope } from "../../database/syncScopes";
+
+/** A third of the table's columns, which makes a large report faster to read. */
+const PHOTO_COLUMNS = {
+  id: photos.id,
+  itemId: photos.itemId,
+  defectId: photos.defectId,
+  kind: photos.kind,
+  name: photos.name,
+  description: photos.description,
+  takenAt: photos.takenAt,
+  utcOffsetMinutes: photos.utcOffsetMinutes,
+  latitude: photos.latitude,
+  longitude: photos.longitude,
+  originalPath: photos.originalPath,
+  editId: photos.editId,
+  editedPath: photos.editedPath,
+};
 
 /** Reads everything that an export shows, synchronously, so that a sync cannot change it midway. */
 export function readReportData(database, reportId) {
@@ -15,7 +33,7 @@ export function readReportData(database, reportId) {
   return {
     report,
     items: listItems(database, reportId),
-    photos: listReportPhotos(database, reportId),
+    photos: listReportPhotos(database, reportId, PHOTO_COLUMNS),
     defects: listDefects(database, reportId),
     seriesList: listReportSeries(database, reportId),
     findings: getReportFindings(database, reportId),

@@ -4,14 +4,11 @@ import { FONT_SIZES, PAGE } from "../pageLayout";
 export const CONTENT_BOTTOM = PAGE.height - PAGE.bottomMargin;
 const RULE_WIDTH = 0.5;
 
-// The font has no emoji. Other characters that it lacks show as a box, so the reader sees the gap.
-const EMOJI = /[\p{Emoji_Presentation}\u200d\ufe0f]/gu;
-
 /**
  * Drawing and pagination on a pdfkit document. A `style` is `{ size, tone, isBold }`, as in a Cell,
  * and may carry pdfkit's `align` and `characterSpacing`. `canvas.y` is where content continues.
  */
-export function createPdfCanvas(pdf) {
+export function createPdfCanvas(pdf, { replaceUnsupported }) {
   const canvas = { pdf, y: PAGE.topMargin };
 
   function selectFont({ size = FONT_SIZES.body, isBold }) {
@@ -23,13 +20,13 @@ export function createPdfCanvas(pdf) {
   }
 
   canvas.measureText = (text, width, style = {}) =>
-    selectFont(style).heightOfString(text.replace(EMOJI, ""), getTextOptions(width, style));
+    selectFont(style).heightOfString(replaceUnsupported(text), getTextOptions(width, style));
 
   /** Draws wrapped text, which continues on a new page if it reaches the bottom margin. */
   canvas.drawText = (text, { x, y, width }, style = {}) => {
     selectFont(style)
       .fillColor(documentColors[style.tone ?? "text"])
-      .text(text.replace(EMOJI, ""), x, y, getTextOptions(width, style));
+      .text(replaceUnsupported(text), x, y, getTextOptions(width, style));
   };
 
   /** Appends to text that was drawn with `continued` in its style. */

@@ -4,13 +4,13 @@ import boldFont from "../../../assets/fonts/Inter-SemiBold.ttf";
 import regularFont from "../../../assets/fonts/Inter-Regular.ttf";
 import { readJpegWithoutMetadata } from "../images/jpegFile";
 import { PAGE } from "../pageLayout";
+import { createGlyphFallback } from "./createGlyphFallback";
 import { createPdfCanvas } from "./createPdfCanvas";
 import { drawItems } from "./pdfItems";
 import { drawPageMargins } from "./pdfPageMargins";
 import { drawSummary } from "./pdfSummary";
 
-async function createPdf({ title, companyName, locale }, fileSystem) {
-  const regularBytes = await fileSystem.readAsset(regularFont);
+function createPdf({ title, companyName, locale }, { regularBytes, boldBytes }) {
   const { topMargin, bottomMargin, sideMargin } = PAGE;
   const pdf = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -25,17 +25,24 @@ async function createPdf({ title, companyName, locale }, fileSystem) {
     info: { Title: title, Author: companyName, Creator: "Lotmark" },
   });
   pdf.registerFont("regular", regularBytes);
-  pdf.registerFont("bold", await fileSystem.readAsset(boldFont));
+  pdf.registerFont("bold", boldBytes);
   return pdf;
 }
 
-/** Writes `reportDocument` as a PDF at `outputUri`, holding one photo in memory at a time. */
+/**
+ * Writes `reportDocument` as a PDF at `outputUri`, holding one photo in memory at a time. Resolves
+ * to `{ unsupportedCharacters }`, the characters of the report that the font lacks.
+ */
 export async function writePdfDocument(
   reportDocument,
   { fileSystem, outputUri, options, progress },
 ) {
-  const pdf = await createPdf(reportDocument, fileSystem);
-  const canvas = createPdfCanvas(pdf);
+  const regularBytes = await fileSystem.readAsset(regularFont);
+  const boldBytes = await fileSystem.readAsset(boldFont);
+  const pdf = createPdf(reportDocument, { regularBytes, boldBytes });
+  // Both weights cover the same characters.
+  const glyphFallback = createGlyphFallback(regularBytes);
+  const canvas = createPdfCanvas(pdf, glyphFallback);
   const pendingChunks = [];
   const endPromise = new Promise((resolve) => pdf.on("end", resolve));
   pdf.on("data", (chunk) => pendingChunks.push(chunk));
@@ -65,4 +72,5 @@ export async function writePdfDocument(
   } finally {
     await writer.close();
   }
+  return { unsupportedCharacters: glyphFallback.listUnsupported() };
 }

@@ -92,3 +92,32 @@ test("never leaves an item's heading without its first photo", async () => {
     expect(headingPage).toContain(`${name}_Side_01`);
   });
 });
+
+describe("characters that the font lacks", () => {
+  async function exportRemarks(remarks) {
+    const fixture = await createExportFixture();
+    saveRemarks(fixture.database, fixture.report.id, remarks);
+    const { bytes, unsupportedCharacters } = await fixture.exportReport({ format: "pdf" });
+    return { text: (await readPdfFile(bytes)).text, unsupportedCharacters };
+  }
+
+  test("leave a visible mark each", async () => {
+    expect((await exportRemarks("东莞 logo ❌")).text).toContain("□□ logo □");
+  });
+
+  test("are returned once each", async () => {
+    const { unsupportedCharacters } = await exportRemarks("东莞, 东 ❌");
+    expect(unsupportedCharacters).toEqual(["东", "莞", "❌"]);
+  });
+
+  test("take their compatibility form if the font has it", async () => {
+    const { text, unsupportedCharacters } = await exportRemarks("６０㎝，⚠\ufe0f 2 m²");
+    expect(text).toContain("60cm,⚠ 2 m²");
+    expect(unsupportedCharacters).toEqual([]);
+  });
+
+  test("do not include any of a Vietnamese report", async () => {
+    const fixture = await createTypicalInspection("vi");
+    expect((await fixture.exportReport({ format: "pdf" })).unsupportedCharacters).toEqual([]);
+  });
+});

@@ -19,19 +19,24 @@ import {
 } from "./wordElements";
 import { getColor, RULE, toTwips } from "./wordStyles";
 
+/** A table of its own, so that the box keeps its height beside a title of several lines. */
+function createResultBox(result) {
+  const [vertical, horizontal] = [toTwips(12), toTwips(6)];
+  const cell = {
+    shading: { fill: getColor(`${result.tone}Surface`) },
+    margins: { top: vertical, bottom: vertical, left: horizontal, right: horizontal },
+    children: [new Paragraph({ style: "Result", children: [createCellRun(result)] })],
+  };
+  return createColumns([RESULT_WIDTH], [cell]);
+}
+
 function createTitle({ documentType, title, result }) {
   const children = [createParagraph(documentType, "DocumentType"), createParagraph(title, "Title")];
   if (!result) return children;
-  const resultCell = {
-    verticalAlign: "center",
-    shading: { fill: getColor(`${result.tone}Surface`) },
-    margins: { top: toTwips(4), bottom: toTwips(4), left: toTwips(6), right: toTwips(6) },
-    children: [new Paragraph({ style: "Result", children: [createCellRun(result)] })],
-  };
   return [
     createColumns(
       [CONTENT_WIDTH - RESULT_WIDTH - COVER_GAP, COVER_GAP, RESULT_WIDTH],
-      [{ children }, {}, resultCell],
+      [{ children }, {}, { children: [createResultBox(result), createSpacer(1)] }],
     ),
   ];
 }

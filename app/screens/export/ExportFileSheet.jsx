@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isFuture } from "date-fns/isFuture";
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import Banner from "../../components/Banner";
@@ -8,22 +9,30 @@ import ListRow from "../../components/ListRow";
 import Sheet from "../../components/Sheet";
 import { deleteExport, getExportFile } from "../../export/exportFiles";
 import useAccountContext from "../../hooks/useAccountContext";
+import useFormatters from "../../hooks/useFormatters";
 import usePlanGate from "../../hooks/usePlanGate";
 import useServices from "../../hooks/useServices";
 import { showConfirmDialog } from "../../stores/dialogStore";
 import { showToast } from "../../stores/showToast";
 import ExportJobRow from "./ExportJobRow";
 
-/** What to do with an exported file. `skippedNames` is given only for one that just finished. */
-export default function ExportFileSheet({ job, skippedNames, onClose }) {
+/** Enough to recognize the text, however long it is. */
+const MAX_LISTED_CHARACTERS = 12;
+
+/**
+ * What to do with an exported file. `skippedNames` and `unsupportedCharacters` are given only for
+ * one that just finished.
+ */
+export default function ExportFileSheet({ job, skippedNames, unsupportedCharacters, onClose }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const account = useAccountContext();
   const services = useServices();
   const { requirePro } = usePlanGate();
   const file = getExportFile(account.mediaStorage, job);
   const isNew = skippedNames !== undefined;
-  const hasActiveLink = job.shareLink !== null;
+  const hasActiveLink = job.shareLink !== null && isFuture(job.shareLink.expiresAt);
 
   async function runFileAction(action) {
     try {
@@ -45,7 +54,7 @@ export default function ExportFileSheet({ job, skippedNames, onClose }) {
     const isConfirmed = await showConfirmDialog({
       title: t("exporting.deleteTitle"),
       message: t(hasActiveLink ? "exporting.deleteLinkedMessage" : "exporting.deleteMessage"),
-      confirmLabel: t("exporting.deleteFile"),
+      confirmLabel: t("common.delete"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -69,6 +78,14 @@ export default function ExportFileSheet({ job, skippedNames, onClose }) {
       <Card>
         <ExportJobRow job={job} />
       </Card>
+      {unsupportedCharacters?.length > 0 && (
+        <Banner
+          tone="danger"
+          message={t("exporting.unsupportedCharacters", {
+            characters: unsupportedCharacters.slice(0, MAX_LISTED_CHARACTERS).join(" "),
+          })}
+        />
+      )}
       {skippedNames?.length > 0 && (
         <>
           <Banner tone="accent" message={t("exporting.skipped", { count: skippedNames.length })} />
@@ -88,7 +105,11 @@ export default function ExportFileSheet({ job, skippedNames, onClose }) {
         <ListRow
           icon="qr-code-outline"
           title={t("exporting.shareByQr")}
-          subtitle={t("exporting.shareByQrHint")}
+          subtitle={
+            hasActiveLink
+              ? t("exporting.linkActiveUntil", { date: formatDateTime(job.shareLink.expiresAt) })
+              : t("exporting.shareByQrHint")
+          }
           onPress={openShareLink}
         />
         {!isNew && (

@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import AppText from "../../components/AppText";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
-import Card from "../../components/Card";
-import ProgressBar from "../../components/ProgressBar";
 import styles from "./ExportFooter.styles";
+import ExportProgress from "./ExportProgress";
 
 /** Failures that another photo quality resolves, and a retry does not. */
-const SIZE_ERROR_CODES = ["zipTooLarge", "emailSizeUnreachable"];
+const SIZE_ERROR_CODES = ["zipTooLarge", "wordTooLarge", "emailSizeUnreachable"];
 
 export default function ExportFooter({
   run,
@@ -21,22 +19,7 @@ export default function ExportFooter({
   const { t } = useTranslation();
 
   if (run.status === "building") {
-    const { stage = "starting", completedCount = 0, totalCount = 0 } = run.progress ?? {};
-    const label = t(`exporting.stages.${totalCount > 0 ? stage : "starting"}`, {
-      current: Math.min(completedCount + 1, totalCount),
-      total: totalCount,
-    });
-    return (
-      <Card isPadded style={styles.progressCard}>
-        <View style={styles.row}>
-          <AppText variant="control" isTabular style={styles.wide}>
-            {label}
-          </AppText>
-          <Button variant="link" label={t("common.cancel")} onPress={onCancel} />
-        </View>
-        <ProgressBar label={label} progress={totalCount > 0 ? completedCount / totalCount : 0} />
-      </Card>
-    );
+    return <ExportProgress progress={run.progress} onCancel={onCancel} />;
   }
 
   const isSizeError = SIZE_ERROR_CODES.includes(run.error?.code);

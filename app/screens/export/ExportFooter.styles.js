@@ -4,5 +4,4 @@ import { spacing } from "../../theme";
 export default StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   wide: { flex: 1 },
-  progressCard: { gap: 0, paddingTop: spacing.xs },
 });

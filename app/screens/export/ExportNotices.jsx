@@ -11,7 +11,7 @@ import useReportAccess from "../../hooks/useReportAccess";
 const REVIEWABLE_CODES = ["missingShots", "unconfirmedResult"];
 
 /** What the inspector should know before generating. */
-export default function ExportNotices({ reportId, options, isSizePossible, onChooseQuality }) {
+export default function ExportNotices({ reportId, options, sizeErrorCode, onChooseQuality }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isOwner } = useReportAccess(reportId);
@@ -34,14 +34,10 @@ export default function ExportNotices({ reportId, options, isSizePossible, onCho
           onAction={REVIEWABLE_CODES.includes(code) ? openResult : undefined}
         />
       ))}
-      {!isSizePossible && (
+      {sizeErrorCode && (
         <Banner
           tone="danger"
-          message={t(
-            options.quality === "email"
-              ? "exporting.errors.emailSizeUnreachable"
-              : "exporting.errors.zipTooLarge",
-          )}
+          message={t(`exporting.errors.${sizeErrorCode}`)}
           actionLabel={t("exporting.change")}
           onAction={onChooseQuality}
         />

@@ -34,7 +34,7 @@ export default function ExportScreen({ navigation, route }) {
   const { options, setOption, setStamp } = useExportOptions();
   const [openSheet, setOpenSheet] = useState(null);
   const [openFile, setOpenFile] = useState(null);
-  const { run, startExport, cancelExport } = useExportRun(reportId, setOpenFile);
+  const { run, startExport, cancelExport, clearFailure } = useExportRun(reportId, setOpenFile);
   const contents = { format: options.format, excelLayout: options.excelLayout };
   const estimate = useLiveQuery(
     estimateExportSizes,
@@ -45,6 +45,18 @@ export default function ExportScreen({ navigation, route }) {
   const isBuilding = run.status === "building";
   const size = estimate.sizes[options.quality];
   const closeSheet = () => setOpenSheet(null);
+
+  /** Uses the settings now on screen. A zip keeps its quality, which was chosen for it alone. */
+  function retryExport() {
+    const { isZip, options: failedOptions } = run.request;
+    const quality = isZip ? failedOptions.quality : options.quality;
+    startExport({ options: { ...options, quality }, isZip });
+  }
+
+  function changeQuality(quality) {
+    setOption("quality", quality);
+    clearFailure();
+  }
 
   return (
     <Screen
@@ -67,12 +79,7 @@ export default function ExportScreen({ navigation, route }) {
           onGenerate={() => startExport({ options })}
           onZip={() => setOpenSheet("zip")}
           onCancel={cancelExport}
-          onRetry={() =>
-            startExport({
-              ...run.request,
-              options: { ...options, quality: run.request.options.quality },
-            })
-          }
+          onRetry={retryExport}
           onChooseQuality={() => setOpenSheet(run.request.isZip ? "zip" : "quality")}
         />
       }
@@ -81,7 +88,7 @@ export default function ExportScreen({ navigation, route }) {
         <ExportNotices
           reportId={reportId}
           options={options}
-          isSizePossible={size.isPossible}
+          sizeErrorCode={size.errorCode}
           onChooseQuality={() => setOpenSheet("quality")}
         />
         <SegmentedControl
@@ -123,7 +130,7 @@ export default function ExportScreen({ navigation, route }) {
         <QualitySheet
           reportId={reportId}
           options={options}
-          onSelect={(quality) => setOption("quality", quality)}
+          onSelect={changeQuality}
           onClose={closeSheet}
         />
       )}

@@ -17,14 +17,15 @@ export default function QualitySheet({ reportId, options, isZip = false, onSelec
   );
 
   function createAction(quality) {
-    const { byteSize, isPossible } = sizes[quality];
-    const refusalKey = quality === "email" ? "exporting.overEmailLimit" : "exporting.overZipLimit";
+    const { byteSize, errorCode } = sizes[quality];
     return {
       label: t(`exporting.qualities.${quality}`),
-      subtitle: t(isPossible ? `exporting.qualityHints.${quality}` : refusalKey),
+      subtitle: t(
+        errorCode ? `exporting.sizeLimits.${errorCode}` : `exporting.qualityHints.${quality}`,
+      ),
       value: t("exporting.aboutSize", { size: formatByteSize(byteSize) }),
       isSelected: !isZip && quality === options.quality,
-      disabled: !isPossible,
+      disabled: errorCode !== null,
       onPress: () => onSelect(quality),
     };
   }

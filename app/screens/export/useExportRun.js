@@ -19,6 +19,7 @@ export default function useExportRun(reportId, onFinished) {
   const abortController = useRef(null);
 
   const cancelExport = () => abortController.current?.abort();
+  const clearFailure = () => setRun((current) => (current.status === "failed" ? IDLE : current));
   useEffect(() => () => abortController.current?.abort(), []);
 
   async function startExport(request) {
@@ -49,5 +50,5 @@ export default function useExportRun(reportId, onFinished) {
     }
   }
 
-  return { run, startExport, cancelExport };
+  return { run, startExport, cancelExport, clearFailure };
 }
