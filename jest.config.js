@@ -58,4 +58,6 @@ module.exports = {
   projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],
   // The first render of a test file also transforms the React Native modules that it loads.
   testTimeout: 120_000,
+  // A worker does not free all the memory of the test files that it has run.
+  workerIdleMemoryLimit: "1500MB",
 };
