@@ -1,65 +1,52 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import AccountScreen from "../screens/account/AccountScreen";
-import BackupScreen from "../screens/backup/BackupScreen";
-import BuiltInSetScreen from "../screens/builtInSet/BuiltInSetScreen";
-import CaptureScreen from "../screens/capture/CaptureScreen";
-import CompanyProfileScreen from "../screens/companyProfile/CompanyProfileScreen";
-import DefectsScreen from "../screens/defects/DefectsScreen";
-import DescriptionImportScreen from "../screens/descriptionImport/DescriptionImportScreen";
-import DescriptionListScreen from "../screens/descriptionList/DescriptionListScreen";
-import EditorScreen from "../screens/editor/EditorScreen";
-import ExportScreen from "../screens/export/ExportScreen";
-import GalleryScreen from "../screens/gallery/GalleryScreen";
-import GroupScreen from "../screens/group/GroupScreen";
-import ItemScreen from "../screens/item/ItemScreen";
-import JoinGroupScreen from "../screens/joinGroup/JoinGroupScreen";
-import NoteScreen from "../screens/note/NoteScreen";
-import NotePhotoScreen from "../screens/notePhoto/NotePhotoScreen";
-import RecentlyDeletedScreen from "../screens/recentlyDeleted/RecentlyDeletedScreen";
-import ReportScreen from "../screens/report/ReportScreen";
-import ReportAqlScreen from "../screens/reportAql/ReportAqlScreen";
-import ReportFormScreen from "../screens/reportForm/ReportFormScreen";
-import ResultScreen from "../screens/result/ResultScreen";
-import SearchScreen from "../screens/search/SearchScreen";
-import ShareLinkScreen from "../screens/shareLink/ShareLinkScreen";
-import ShotListScreen from "../screens/shotList/ShotListScreen";
-import ViewerScreen from "../screens/viewer/ViewerScreen";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
+/** A screen and its libraries are evaluated when it first opens, which keeps start-up short. */
+const SCREEN_LOADERS = {
+  Search: () => require("../screens/search/SearchScreen").default,
+  ReportForm: () => require("../screens/reportForm/ReportFormScreen").default,
+  Report: () => require("../screens/report/ReportScreen").default,
+  Item: () => require("../screens/item/ItemScreen").default,
+  ShotList: () => require("../screens/shotList/ShotListScreen").default,
+  Capture: () => require("../screens/capture/CaptureScreen").default,
+  Gallery: () => require("../screens/gallery/GalleryScreen").default,
+  Viewer: () => require("../screens/viewer/ViewerScreen").default,
+  Editor: () => require("../screens/editor/EditorScreen").default,
+  ReportAql: () => require("../screens/reportAql/ReportAqlScreen").default,
+  Defects: () => require("../screens/defects/DefectsScreen").default,
+  Result: () => require("../screens/result/ResultScreen").default,
+  Export: () => require("../screens/export/ExportScreen").default,
+  ShareLink: () => require("../screens/shareLink/ShareLinkScreen").default,
+  Group: () => require("../screens/group/GroupScreen").default,
+  JoinGroup: () => require("../screens/joinGroup/JoinGroupScreen").default,
+  DescriptionList: () => require("../screens/descriptionList/DescriptionListScreen").default,
+  BuiltInSet: () => require("../screens/builtInSet/BuiltInSetScreen").default,
+  DescriptionImport: () => require("../screens/descriptionImport/DescriptionImportScreen").default,
+  Note: () => require("../screens/note/NoteScreen").default,
+  NotePhoto: () => require("../screens/notePhoto/NotePhotoScreen").default,
+  Account: () => require("../screens/account/AccountScreen").default,
+  Backup: () => require("../screens/backup/BackupScreen").default,
+  CompanyProfile: () => require("../screens/companyProfile/CompanyProfileScreen").default,
+  RecentlyDeleted: () => require("../screens/recentlyDeleted/RecentlyDeletedScreen").default,
+};
+
 /** Screens with gestures of their own, which the swipe-back gesture would interrupt. */
-const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
+const SCREEN_OPTIONS = { Capture: { gestureEnabled: false }, Editor: { gestureEnabled: false } };
 
 export default function SignedInNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="ReportForm" component={ReportFormScreen} />
-      <Stack.Screen name="Report" component={ReportScreen} />
-      <Stack.Screen name="Item" component={ItemScreen} />
-      <Stack.Screen name="ShotList" component={ShotListScreen} />
-      <Stack.Screen name="Capture" component={CaptureScreen} options={WITHOUT_SWIPE_BACK} />
-      <Stack.Screen name="Gallery" component={GalleryScreen} />
-      <Stack.Screen name="Viewer" component={ViewerScreen} />
-      <Stack.Screen name="Editor" component={EditorScreen} options={WITHOUT_SWIPE_BACK} />
-      <Stack.Screen name="ReportAql" component={ReportAqlScreen} />
-      <Stack.Screen name="Defects" component={DefectsScreen} />
-      <Stack.Screen name="Result" component={ResultScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
-      <Stack.Screen name="ShareLink" component={ShareLinkScreen} />
-      <Stack.Screen name="Group" component={GroupScreen} />
-      <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
-      <Stack.Screen name="DescriptionList" component={DescriptionListScreen} />
-      <Stack.Screen name="BuiltInSet" component={BuiltInSetScreen} />
-      <Stack.Screen name="DescriptionImport" component={DescriptionImportScreen} />
-      <Stack.Screen name="Note" component={NoteScreen} />
-      <Stack.Screen name="NotePhoto" component={NotePhotoScreen} />
-      <Stack.Screen name="Account" component={AccountScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
-      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={loadScreen}
+          options={SCREEN_OPTIONS[name]}
+        />
+      ))}
     </Stack.Navigator>
   );
 }

@@ -2,11 +2,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/Icon";
-import AqlCalculatorScreen from "../screens/aqlCalculator/AqlCalculatorScreen";
-import DescriptionsScreen from "../screens/descriptions/DescriptionsScreen";
-import NotebookScreen from "../screens/notebook/NotebookScreen";
-import ReportsScreen from "../screens/reports/ReportsScreen";
-import SettingsScreen from "../screens/settings/SettingsScreen";
 import { colors } from "../theme";
 import styles from "./TabNavigator.styles";
 
@@ -15,23 +10,33 @@ const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
 
 const TABS = [
-  { name: "Reports", component: ReportsScreen, icon: "albums", labelKey: "common.tabs.reports" },
+  {
+    name: "Reports",
+    loadScreen: () => require("../screens/reports/ReportsScreen").default,
+    icon: "albums",
+    labelKey: "common.tabs.reports",
+  },
   {
     name: "Descriptions",
-    component: DescriptionsScreen,
+    loadScreen: () => require("../screens/descriptions/DescriptionsScreen").default,
     icon: "pricetags",
     labelKey: "common.tabs.descriptions",
   },
   {
     name: "AqlCalculator",
-    component: AqlCalculatorScreen,
+    loadScreen: () => require("../screens/aqlCalculator/AqlCalculatorScreen").default,
     icon: "calculator",
     labelKey: "common.tabs.aql",
   },
-  { name: "Notebook", component: NotebookScreen, icon: "book", labelKey: "common.tabs.notebook" },
+  {
+    name: "Notebook",
+    loadScreen: () => require("../screens/notebook/NotebookScreen").default,
+    icon: "book",
+    labelKey: "common.tabs.notebook",
+  },
   {
     name: "Settings",
-    component: SettingsScreen,
+    loadScreen: () => require("../screens/settings/SettingsScreen").default,
     icon: "settings",
     labelKey: "common.tabs.settings",
   },
@@ -52,11 +57,11 @@ export default function TabNavigator() {
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      {TABS.map(({ name, component, icon, labelKey }) => (
+      {TABS.map(({ name, loadScreen, icon, labelKey }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={loadScreen}
           options={{
             title: t(labelKey),
             tabBarAccessibilityLabel: t(labelKey),
