@@ -13,6 +13,7 @@ import Banner from "./Banner";
 import Button from "./Button";
 import styles from "./DescriptionPicker.styles";
 import ListRow from "./ListRow";
+import { LIST_WINDOW_SIZE } from "./listWindowSize";
 import SearchField from "./SearchField";
 import Sheet from "./Sheet";
 
@@ -67,6 +68,7 @@ export default function DescriptionPicker({ reportId, group, title, onSelect, on
         <SectionList
           sections={sections.map(({ id, name, choices }) => ({ key: id, name, data: choices }))}
           keyExtractor={(choice) => choice.comparisonKey}
+          windowSize={LIST_WINDOW_SIZE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           stickySectionHeadersEnabled={false}

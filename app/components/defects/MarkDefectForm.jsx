@@ -16,7 +16,7 @@ import useWrite from "../../hooks/useWrite";
 import { showToast } from "../../stores/showToast";
 import { colors } from "../../theme";
 import Button from "../Button";
-import Card from "../Card";
+import CardList from "../CardList";
 import Icon from "../Icon";
 import SegmentedControl from "../SegmentedControl";
 import Sheet from "../Sheet";
@@ -87,6 +87,7 @@ export default function MarkDefectForm({ reportId, photoIds, onSaved, onClose })
       subtitle={t(mode === "new" ? "defects.mark.summary" : "defects.mark.existingHint", {
         count: photoIds.length,
       })}
+      isScrollable={mode === "new"}
       footer={renderFooter()}
       onClose={requestClose}
     >
@@ -104,18 +105,18 @@ export default function MarkDefectForm({ reportId, photoIds, onSaved, onClose })
       {mode === "new" ? (
         <DefectFields reportId={reportId} form={form} />
       ) : (
-        <Card>
-          {choices.map((defect) => (
+        <CardList
+          rows={choices}
+          renderRow={(defect) => (
             <DefectRow
-              key={defect.id}
               defect={defect}
               aria-selected={isAttached(defect)}
               hasChevron={false}
               right={isAttached(defect) ? <Icon name="checkmark" color={colors.accent} /> : null}
               onPress={() => saveAndClose("defects.mark.attached", attachPhotos, defect.id)}
             />
-          ))}
-        </Card>
+          )}
+        />
       )}
     </Sheet>
   );

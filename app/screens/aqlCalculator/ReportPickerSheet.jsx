@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import Banner from "../../components/Banner";
 import ListRow from "../../components/ListRow";
+import { LIST_WINDOW_SIZE } from "../../components/listWindowSize";
 import Sheet from "../../components/Sheet";
 import { listWritableReports } from "../../database/findings";
 import { reports } from "../../database/schema/reportTables";
@@ -27,6 +28,7 @@ export default function ReportPickerSheet({ onSelect, onClose }) {
       <FlatList
         data={writableReports}
         keyExtractor={(report) => report.id}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Banner icon="albums-outline" message={t("aql.noReports")} />}
         renderItem={({ item: report }) => (

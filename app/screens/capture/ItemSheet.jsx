@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
-import Card from "../../components/Card";
+import CardList from "../../components/CardList";
 import Icon from "../../components/Icon";
 import ListRow from "../../components/ListRow";
 import PromptSheet from "../../components/PromptSheet";
@@ -52,6 +52,7 @@ export default function ItemSheet({ reportId, activeItemId, onSelect, onClose })
     <Sheet
       visible
       title={t("capture.items.title")}
+      isScrollable={false}
       onClose={onClose}
       footer={
         <Button
@@ -62,10 +63,10 @@ export default function ItemSheet({ reportId, activeItemId, onSelect, onClose })
         />
       }
     >
-      <Card>
-        {items.map(({ id, name, photoCount, progress }) => (
+      <CardList
+        rows={items}
+        renderRow={({ id, name, photoCount, progress }) => (
           <ListRow
-            key={id}
             title={name}
             subtitle={joinDetails(
               t("common.photoCount", { count: photoCount }),
@@ -76,8 +77,8 @@ export default function ItemSheet({ reportId, activeItemId, onSelect, onClose })
             right={id === activeItemId ? <Icon name="checkmark" color={colors.accent} /> : null}
             onPress={() => selectItem(id)}
           />
-        ))}
-      </Card>
+        )}
+      />
     </Sheet>
   );
 }

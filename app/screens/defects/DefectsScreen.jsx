@@ -6,6 +6,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import DefectRow from "../../components/defects/DefectRow";
 import EmptyState from "../../components/EmptyState";
+import { LIST_WINDOW_SIZE } from "../../components/listWindowSize";
 import Screen from "../../components/Screen";
 import ScreenHeader from "../../components/ScreenHeader";
 import { listDefects } from "../../database/defects";
@@ -50,6 +51,7 @@ export default function DefectsScreen({ navigation, route }) {
       <FlatList
         data={rows}
         keyExtractor={(defect) => defect.id}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           isReadOnly ? <Banner icon="lock-closed" message={t("common.readOnly")} /> : null
