@@ -19,6 +19,29 @@ async function move(sourceUri, destinationUri) {
   await new File(sourceUri).move(createOutputFile(destinationUri), { overwrite: true });
 }
 
+async function openWriter(uri) {
+  const file = new File(uri);
+  // iOS opens only a file that exists.
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    // The native side goes by the constructor's name, so it refuses a subclass such as Buffer.
+    write: async ({ buffer, byteOffset, byteLength }) =>
+      handle.writeBytes(new Uint8Array(buffer, byteOffset, byteLength)),
+    close: async () => handle.close(),
+  };
+}
+
+// Android's File.write ignores a partial write, so a full disk would truncate the file silently.
+async function writeBytes(uri, bytes) {
+  const writer = await openWriter(uri);
+  try {
+    await writer.write(bytes);
+  } finally {
+    await writer.close();
+  }
+}
+
 async function download({ url, uri, headers }) {
   // Android leaves a partial file when a download fails.
   const partialUri = `${uri}.part`;
@@ -42,7 +65,8 @@ export const fileSystem = {
   getFreeBytes: () => Paths.availableDiskSpace,
   getDisplayUri: (uri) => uri,
   readBytes: async (uri) => new File(uri).bytes(),
-  writeBytes: async (uri, bytes) => createOutputFile(uri).write(bytes),
+  writeBytes,
+  openWriter,
   remove,
   move,
   download,
@@ -59,17 +83,6 @@ export const fileSystem = {
   async readAsset(moduleId) {
     const { localUri } = await Asset.fromModule(moduleId).downloadAsync();
     return new File(localUri).bytes();
-  },
-
-  async openWriter(uri) {
-    const file = new File(uri);
-    // iOS opens only a file that exists.
-    file.create({ intermediates: true, overwrite: true });
-    const handle = file.open(FileMode.WriteOnly);
-    return {
-      write: async (bytes) => handle.writeBytes(bytes),
-      close: async () => handle.close(),
-    };
   },
 
   async openReader(uri) {

@@ -49,11 +49,14 @@ test("treats a missing file or directory as empty", () => {
   expect([fileSystem.getSize(FILE_URI), fileSystem.listFiles(DIRECTORY_URI)]).toEqual([0, []]);
 });
 
-test("lists an encoded name decoded", async () => {
-  await fileSystem.writeBytes(DIRECTORY_URI + encodeURIComponent("Lô #1.docx"), Uint8Array.of(1));
+test.each(["Lô #1.docx", "Trầy xước 100% [A].jpg", "50%25 (b)+c&d.zip"])(
+  'stores the encoded name "%s" and lists it decoded',
+  async (name) => {
+    await fileSystem.writeBytes(DIRECTORY_URI + encodeURIComponent(name), Uint8Array.of(1));
 
-  expect(fileSystem.listFiles(DIRECTORY_URI)).toEqual(["Lô #1.docx"]);
-});
+    expect(fileSystem.listFiles(DIRECTORY_URI)).toEqual([name]);
+  },
+);
 
 test("a writer replaces a longer file", async () => {
   await fileSystem.writeBytes(FILE_URI, Uint8Array.of(9, 9, 9, 9));
@@ -64,6 +67,34 @@ test("a writer replaces a longer file", async () => {
   await writer.close();
 
   expect(await readValues(FILE_URI)).toEqual([1, 2]);
+});
+
+describe("with a stand-in for the native handle", () => {
+  function mockHandle(writeBytes) {
+    const handle = { writeBytes: jest.fn(writeBytes), close: jest.fn() };
+    jest.spyOn(File.prototype, "open").mockReturnValue(handle);
+    return handle;
+  }
+
+  test("passes a view of a Uint8Array subclass as a plain Uint8Array", async () => {
+    class Bytes extends Uint8Array {}
+    const handle = mockHandle();
+
+    await fileSystem.writeBytes(FILE_URI, Bytes.of(1, 2, 3).subarray(1));
+
+    const [bytes] = handle.writeBytes.mock.calls[0];
+    expect([bytes.constructor, [...bytes]]).toEqual([Uint8Array, [2, 3]]);
+  });
+
+  test("rejects and closes the file when the disk fills during a write", async () => {
+    const handle = mockHandle(() => {
+      throw new Error("No space left on device");
+    });
+
+    await expect(fileSystem.writeBytes(FILE_URI, Uint8Array.of(1))).rejects.toThrow("No space");
+
+    expect(handle.close).toHaveBeenCalled();
+  });
 });
 
 test("a reader returns consecutive chunks", async () => {

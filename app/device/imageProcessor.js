@@ -2,6 +2,9 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { createVideoPlayer } from "expo-video";
 import { fileSystem } from "./fileSystem";
 
+const FRAME_POLL_INTERVAL_MS = 50;
+const MAX_FRAME_ATTEMPT_COUNT = 60;
+
 // iOS rounds a rotated image's size down, and rejects a crop that exceeds it.
 function clampCrop({ x, y, width, height }, image) {
   return {
@@ -52,13 +55,24 @@ async function writeImage(source, { outputUri, maxDimension, quality = 0.9, rota
   }
 }
 
+/**
+ * iOS returns no frame until the player has its item. It sets the item later on the main thread,
+ * after even `replaceAsync` has resolved.
+ */
+async function waitForFirstFrame(player) {
+  for (let attempt = 0; attempt < MAX_FRAME_ATTEMPT_COUNT; attempt += 1) {
+    const [frame] = await player.generateThumbnailsAsync([0]);
+    if (frame) return frame;
+    await new Promise((resolve) => setTimeout(resolve, FRAME_POLL_INTERVAL_MS));
+  }
+  return null;
+}
+
 async function extractVideoFrame({ sourceUri, ...transform }) {
-  const player = createVideoPlayer(null);
+  const player = createVideoPlayer({ uri: sourceUri });
   let frame;
   try {
-    await player.replaceAsync({ uri: sourceUri });
-    [frame] = await player.generateThumbnailsAsync([0]);
-    // iOS returns no frame, instead of an error, for a video that it could not load.
+    frame = await waitForFirstFrame(player);
     if (!frame) throw new Error(`No frame could be read from ${sourceUri}`);
     return await writeImage(frame, transform);
   } finally {

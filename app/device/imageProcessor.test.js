@@ -67,9 +67,11 @@ test("releases every native object once when saving fails", async () => {
 });
 
 describe("extractVideoFrame", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   function mockPlayer(frames) {
-    const generateThumbnailsAsync = async () => frames;
-    const player = { replaceAsync: jest.fn(), generateThumbnailsAsync, release: jest.fn() };
+    const player = { generateThumbnailsAsync: jest.fn(async () => frames), release: jest.fn() };
     createVideoPlayer.mockReturnValue(player);
     return player;
   }
@@ -84,10 +86,23 @@ describe("extractVideoFrame", () => {
     expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(frame);
   });
 
+  test("waits for a player that has not loaded its video yet", async () => {
+    const frame = { release: jest.fn() };
+    mockPlayer([frame]).generateThumbnailsAsync.mockResolvedValueOnce([]);
+    mockContext();
+
+    await Promise.all([imageProcessor.extractVideoFrame(URIS), jest.runAllTimersAsync()]);
+
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(frame);
+  });
+
   test("rejects and releases the player when there is no frame", async () => {
     const player = mockPlayer([]);
 
-    await expect(imageProcessor.extractVideoFrame(URIS)).rejects.toThrow("No frame");
+    await Promise.all([
+      expect(imageProcessor.extractVideoFrame(URIS)).rejects.toThrow("No frame"),
+      jest.runAllTimersAsync(),
+    ]);
 
     expect(player.release).toHaveBeenCalled();
   });

@@ -16,6 +16,8 @@ const ANDROID_PERMISSIONS = [
   "android.permission.INTERNET",
   "android.permission.RECORD_AUDIO",
   "android.permission.VIBRATE",
+  // expo-image-picker does not open the system camera without it on Android 9 and earlier.
+  "android.permission.WRITE_EXTERNAL_STORAGE",
 ];
 // expo-dev-client adds this one, and removes it from a release build.
 const IOS_DEVELOPMENT_PERMISSION = "NSLocalNetworkUsageDescription";
