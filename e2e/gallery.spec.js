@@ -1,3 +1,4 @@
+import { RENDITIONS } from "../app/media/createMediaStorage";
 import { readWordFile, readZipFile } from "./support/exportedFiles";
 import { expect, test } from "./support/fixtures";
 import {
@@ -57,6 +58,18 @@ async function listStoredNames(phone) {
 }
 
 const getHeading = (phone, name) => phone.page.getByRole("heading", { name });
+
+/** Resolves to the current page's image once the 1280 px copy has replaced the thumbnail. */
+async function waitForViewerImage(phone) {
+  const images = phone.page.getByTestId("viewer-current-page").locator("img");
+  const getWidths = () =>
+    images.evaluateAll((elements) => elements.map((image) => image.naturalWidth));
+  await expect
+    .poll(async () => (await getWidths()).map((width) => width > RENDITIONS.thumbnail.maxDimension))
+    .toEqual([true]);
+  await expect(images).toBeVisible();
+  return images.first();
+}
 
 test("acceptance 3: a photo dragged before another comes first in the Word export", async ({
   openPhone,
@@ -133,9 +146,7 @@ test("a swipe in the viewer shows the next photo", async ({ openPhone }) => {
   const { x, y } = await getCenter(phone.page.getByTestId("viewer-pager"));
   await phone.drag({ x: x + 140, y }, { x: x - 140, y });
   await expect(getHeading(phone, SECOND)).toBeVisible();
-  await expect(phone.page.getByTestId("viewer-current-page").locator("img")).toBeInViewport({
-    ratio: 1,
-  });
+  await expect(await waitForViewerImage(phone)).toBeInViewport({ ratio: 1 });
 });
 
 test("after a double tap, a drag pans the zoomed photo instead of turning the page", async ({
@@ -143,8 +154,7 @@ test("after a double tap, a drag pans the zoomed photo instead of turning the pa
 }) => {
   const phone = await openLotA(openPhone);
   await getTile(phone, FIRST).click();
-  const image = phone.page.getByTestId("viewer-current-page").locator("img").first();
-  await expect(image).toBeVisible();
+  const image = await waitForViewerImage(phone);
   const { x, y } = await getCenter(phone.page.getByTestId("viewer-pager"));
   const fittedWidth = (await image.boundingBox()).width;
 
@@ -162,8 +172,7 @@ test("a pinch zooms the photo", async ({ openPhone }) => {
   const phone = await openPhone({ reports: [LOT_A], contextOptions: { hasTouch: true } });
   await openGallery(phone, "Lot A");
   await getTile(phone, FIRST).click();
-  const image = phone.page.getByTestId("viewer-current-page").locator("img").first();
-  await expect(image).toBeVisible();
+  const image = await waitForViewerImage(phone);
   const { x, y } = await getCenter(phone.page.getByTestId("viewer-pager"));
   const fittedWidth = (await image.boundingBox()).width;
 

@@ -15,6 +15,16 @@ const LONG_NAME = "Bộ bàn ghế ăn gỗ sồi mở rộng sáu chỗ ngồi,
 
 const closeSheet = (phone) => phone.page.mouse.click(180, 8);
 
+/** Makes a service's method never settle, which keeps its progress state on the screen. */
+function suspendService(phone, serviceName, methodName) {
+  return phone.page.evaluate(
+    ([service, method]) => {
+      window.preview.services[service][method] = () => new Promise(() => {});
+    },
+    [serviceName, methodName],
+  );
+}
+
 test("gallery", async ({ openPhone }) => {
   const phone = await openPhone({ plan: "pro", reports: [CHAIR_REPORT] });
   const { t, page } = phone;
@@ -119,6 +129,49 @@ test("empty, long and large galleries", async ({ openPhone }) => {
   await phone.tap(t("common.done"));
   await page.getByRole("button", { name: new RegExp(`^${t("gallery.filters.videos")} `) }).click();
   await phone.saveScreenshot("gallery/12-no-videos");
+});
+
+test("import, sharing and unreadable files", async ({ openPhone }) => {
+  const photos = [...createPhotos(4), { description: "Loading", kind: "video" }];
+  const reports = [{ title: "Lot A", items: [{ name: "Carton", photos }] }];
+  const phone = await openPhone({ plan: "pro", reports });
+  const { t, page } = phone;
+  const [firstPhoto, , , , video] = phone.reports[0].items[0].photos;
+  await openGallery(phone, "Lot A");
+  await getTile(phone, video.name).locator("img").waitFor();
+
+  await page.evaluate(
+    ([videoPath, photoPath]) => {
+      const { fileSystem } = window.preview.services;
+      fileSystem.remove(fileSystem.documentDirectoryUri + photoPath);
+      return fileSystem.writeBytes(fileSystem.documentDirectoryUri + videoPath, Uint8Array.of(0));
+    },
+    [video, firstPhoto].map(({ originalPath }) => `accounts/${phone.account.id}/${originalPath}`),
+  );
+  await getTile(phone, video.name).click();
+  await phone.getText(t("viewer.videoFailedTitle")).waitFor();
+  await phone.saveScreenshot("viewer/13-video-failed");
+  await phone.tap(firstPhoto.name);
+  await phone.saveScreenshot("viewer/14-file-missing");
+  await phone.tap(t("common.back"));
+
+  await phone.tap(t("gallery.selectPhotos"));
+  await phone.tap(t("gallery.selectAll"));
+  await suspendService(phone, "fileSystem", "openReader");
+  await phone.tap(t("common.share"));
+  await phone.saveScreenshot("gallery/15-share-skipped");
+  await phone.tap(t("gallery.share.shareOthers"));
+  await phone.getText(t("gallery.share.preparing")).waitFor();
+  await phone.saveScreenshot("gallery/16-share-progress");
+
+  await phone.restart();
+  await openGallery(phone, "Lot A");
+  await suspendService(phone, "pickers", "pickImages");
+  await phone.tap(t("gallery.add.toItem", { item: "Carton" }));
+  await phone.getText(t("gallery.add.fromLibrary")).click();
+  await phone.getText("Side view").last().click();
+  await phone.getText(t("gallery.add.inProgress")).waitFor();
+  await phone.saveScreenshot("gallery/17-importing");
 });
 
 test("recently deleted", async ({ openPhone }) => {
