@@ -12,25 +12,38 @@ import {
 import { colors } from "../../theme";
 import { joinDetails } from "../../utils/text";
 
-/** The out-of-tolerance values and missing shots. Each row opens its item. */
+function groupBySeries(outOfTolerance) {
+  const groups = new Map();
+  for (const { itemName, series, sample } of outOfTolerance) {
+    if (!groups.has(series.seriesId))
+      groups.set(series.seriesId, { itemName, series, samples: [] });
+    groups.get(series.seriesId).samples.push(sample);
+  }
+  return [...groups.values()];
+}
+
+/** The out-of-tolerance values per measurement, and missing shots. Each row opens its item. */
 export default function OpenPoints({ outOfTolerance, missingShots, onOpenItem }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const checkIcon = <Icon name="checkmark-circle" color={colors.success} />;
 
-  function renderSample({ itemName, series, sample }) {
+  function renderSeries({ itemName, series, samples }) {
     const specification = formatSpecification(series, language);
-    const value = formatMeasurementValue(sample.value, language, series.unit);
+    const valueTexts = samples.map(
+      ({ value, deviation }) =>
+        `${formatMeasurementValue(value, language, series.unit)} (${formatDeviation(deviation, language)})`,
+    );
     return (
       <ListRow
-        key={sample.id}
+        key={series.seriesId}
         left={<Icon name="alert-circle" color={colors.danger} />}
         title={joinDetails(series.label, itemName)}
         subtitle={t("item.measurements.specification", { specification })}
         onPress={() => onOpenItem(series.itemId)}
       >
         <AppText variant="control" color={colors.danger} isTabular>
-          {`${value} (${formatDeviation(sample.deviation, language)})`}
+          {joinDetails(...valueTexts)}
         </AppText>
       </ListRow>
     );
@@ -40,7 +53,7 @@ export default function OpenPoints({ outOfTolerance, missingShots, onOpenItem })
     <>
       <Section title={t("result.outOfTolerance")}>
         <Card>
-          {outOfTolerance.map(renderSample)}
+          {groupBySeries(outOfTolerance).map(renderSeries)}
           {outOfTolerance.length === 0 && (
             <ListRow left={checkIcon} title={t("result.noOutOfTolerance")} />
           )}

@@ -29,6 +29,14 @@ it("lists out-of-tolerance values and missing shots before a Pass is confirmed",
   expect(screen.getByText("PASS")).toBeOnTheScreen();
 });
 
+it("shows a measurement's out-of-tolerance values in one row", async () => {
+  const limits = { specifiedValue: 12.5, lowerTolerance: 0.5, upperTolerance: 0.5 };
+  const measurements = [{ label: "Weight", unit: "kg", ...limits, values: [13.3, 12.5, 13.4] }];
+  await renderResult(await createInspection({ items: [{ name: "Carton", measurements }] }));
+
+  expect(screen.getByText("13.3 kg (+0.8) · 13.4 kg (+0.9)")).toBeOnTheScreen();
+});
+
 it("offers no confirmation over a failed plan", async () => {
   const inspection = await createInspection({ sampling: SAMPLING, result: "pass" });
   addTallies(inspection.database, inspection.reportId, "major", 6);
