@@ -27,6 +27,6 @@ export async function fetchChangedRows({ api, signal }, scopeId, since) {
   return data;
 }
 
-export async function requestPurge({ api, signal }, scopeId) {
-  await api.post("/sync/purge", { scope: scopeId }, { signal });
+export async function requestPurge({ api, signal }, scopeId, entityIds) {
+  await api.post("/sync/purge", { scope: scopeId, entityIds }, { signal });
 }

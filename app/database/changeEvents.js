@@ -1,6 +1,7 @@
 import { asc, count, eq, inArray } from "drizzle-orm";
 import { splitIntoChunks } from "../utils/splitIntoChunks";
 import { ENTITIES } from "./entities";
+import { photos } from "./schema/reportTables";
 import { changeEvents } from "./schema/syncTables";
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
@@ -13,16 +14,34 @@ function getWritableFields(entity, fields) {
   );
 }
 
+/**
+ * Returns the fields that the event of a change carries. A queued field hides the server's value,
+ * so a settings row leaves out what was never chosen. An edit's size travels with its `editId`,
+ * changed or not, so that concurrent edits never end with one's file and the other's size.
+ */
+function getEventFields(database, { entity, entityId, operation, fields }) {
+  if (entity === "accountSettings" && operation === "create") {
+    return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+  }
+  if (operation === "create" || !("editId" in fields)) return fields;
+  const editedSize = database.orm
+    .select({ editedWidth: photos.editedWidth, editedHeight: photos.editedHeight })
+    .from(photos)
+    .where(eq(photos.id, entityId))
+    .get();
+  return { ...fields, ...editedSize };
+}
+
 /** Appends one event per change to the outbox of `scope`, with only the writable fields. */
 export function queueChangeEvents(database, scope, changes) {
   const events = changes
-    .map(({ entity, entityId, operation, fields }) => ({
+    .map((change) => ({
       id: database.createId(),
       scopeId: scope.id,
-      entity,
-      entityId,
-      operation,
-      fields: getWritableFields(entity, fields),
+      entity: change.entity,
+      entityId: change.entityId,
+      operation: change.operation,
+      fields: getWritableFields(change.entity, getEventFields(database, change)),
       changedAt: Date.now(),
       baseRevision: scope.cursor,
     }))

@@ -7,10 +7,12 @@ import {
 } from "../database/backupState";
 import { enrolScope, listLocalReportIds, unenrolScope } from "../database/enrolment";
 import { countPendingTransfers } from "../database/fileTransfers";
+import { hasReducedDownloads } from "../database/reducedDownloads";
 import { getSyncScope, isGroupActive, listSyncScopes } from "../database/syncScopes";
 import { yieldToEventLoop } from "../utils/yieldToEventLoop";
+import { requeueDownloads } from "./restoreBackup";
 import { isPlanRequired } from "./syncPolicy";
-import { syncRows } from "./syncRows";
+import { syncScopeRows } from "./syncRows";
 
 function listLocalScopes(database) {
   const reportScopes = listLocalReportIds(database).map((id) => ({ id, kind: "report" }));
@@ -49,17 +51,29 @@ export function recordBackupProgress(database, backupStatus) {
   }
 }
 
-/** Resolves to true if deleting the cloud copy would destroy rows or files that only it holds. */
-export async function hasCloudOnlyData(context) {
+/**
+ * Resolves to what deleting the cloud copy would destroy: "missingData" if it holds rows or files
+ * that this phone does not, "largerPhotos" if this phone has only reduced copies, or else null.
+ */
+export async function findCloudOnlyData(context) {
   const { database } = context;
-  const scopeIds = (await fetchRestorableScopes(context))
-    .filter((scope) => scope.role === "owner" && !isGroupActive(scope))
-    .map((scope) => scope.id);
-  if (scopeIds.some((scopeId) => !getSyncScope(database, scopeId)?.lastSyncedAt)) return true;
-  // Another phone of this account may have added photos since the last pull.
-  context.state.isScopeListOutdated = true;
-  await syncRows(context);
-  return countPendingTransfers(database, "download", scopeIds).length > 0;
+  const scopes = (await fetchRestorableScopes(context)).filter(
+    (scope) => scope.role === "owner" && !isGroupActive(scope),
+  );
+  const scopeIds = scopes.map((scope) => scope.id);
+  if (scopeIds.some((id) => !getSyncScope(database, id)?.lastSyncedAt)) return "missingData";
+  for (const scope of scopes) {
+    // Another phone of this account may have added photos since the last pull.
+    const { cursor } = getSyncScope(database, scope.id);
+    if (cursor !== scope.revision) await syncScopeRows(context, scope.id, { shouldSend: false });
+    requeueDownloads(context, scope, { includesReduced: false });
+    await yieldToEventLoop();
+  }
+  if (countPendingTransfers(database, "download", scopeIds).length > 0) {
+    context.requestTransfers();
+    return "missingData";
+  }
+  return hasReducedDownloads(database, scopeIds) ? "largerPhotos" : null;
 }
 
 /** Deletes the server's copy of everything but active groups, and makes those scopes local. */

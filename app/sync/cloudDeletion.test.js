@@ -10,12 +10,33 @@ import {
   waitFor,
   waitUntilSynced,
 } from "../../dev/testing/sync/syncHelpers";
+import { updateAccountSettings } from "../database/accountSettings";
 import { deletePhotos } from "../database/photos";
 import { deleteReport } from "../database/reports";
 
 const { openPhone, openPhoneWithPhoto, restoreOntoNewPhone } = setUpSyncTests();
 
+async function restoreAtMediumQuality() {
+  const { phone, photo } = await openPhoneWithPhoto({ cloudQuality: "original", width: 2400 });
+  await backUp(phone);
+  const newPhone = await openPhone({ account: phone.account });
+  updateAccountSettings(newPhone.database, { cloudQuality: "medium" });
+  await restore(newPhone);
+  return { phone, newPhone, photo };
+}
+
 describe("emptying Recently deleted", () => {
+  test("keeps a photo that is deleted while the purge is on its way", async () => {
+    const { phone, item, photo } = await openPhoneWithPhoto();
+    const laterPhoto = await takePhoto(phone, item);
+    await backUp(phone);
+    deletePhotos(phone.database, [photo.id]);
+    const purge = phone.engine.purgeDeleted([photo.reportId]);
+    deletePhotos(phone.database, [laterPhoto.id]);
+    await purge;
+    expect(getFileMd5(phone, laterPhoto.originalPath)).not.toBeNull();
+  });
+
   test("removes the deleted photo's file and no other", async () => {
     const { phone, item, photo } = await openPhoneWithPhoto();
     const keptPhoto = await takePhoto(phone, item);
@@ -51,9 +72,40 @@ describe("deleting the cloud copy", () => {
     const { phone } = await openPhoneWithPhoto();
     await backUp(phone);
     const newPhone = await openPhone({ account: phone.account });
-    expect(await newPhone.engine.hasCloudOnlyData()).toBe(true);
+    expect(await newPhone.engine.findCloudOnlyData()).toBe("missingData");
     await restore(newPhone);
-    expect(await newPhone.engine.hasCloudOnlyData()).toBe(false);
+    expect(await newPhone.engine.findCloudOnlyData()).toBeNull();
+  });
+
+  test("is known to lose a photo whose download has not finished", async () => {
+    const { phone, photo } = await openPhoneWithPhoto();
+    await backUp(phone);
+    const newPhone = await openPhone({ account: phone.account });
+    newPhone.interceptRequest = (request, send) =>
+      request.url.includes("/media/") ? Promise.reject(new Error("Dropped")) : send();
+    await newPhone.engine.restore();
+    await waitFor(() => expect(newPhone.status.scopes[photo.reportId].failedCount).toBe(1));
+    expect(await newPhone.engine.findCloudOnlyData()).toBe("missingData");
+  });
+
+  test("is known to lose a photo whose file is gone from the disk", async () => {
+    const { phone, photo } = await openPhoneWithPhoto();
+    await backUp(phone);
+    phone.fileSystem.remove(phone.mediaStorage.getUri(photo.originalPath));
+    expect(await phone.engine.findCloudOnlyData()).toBe("missingData");
+  });
+
+  test("is known to lose the full size after a restore at a lower quality", async () => {
+    const { newPhone } = await restoreAtMediumQuality();
+    expect(await newPhone.engine.findCloudOnlyData()).toBe("largerPhotos");
+  });
+
+  test("loses nothing once a restore at Original has replaced the reduced copies", async () => {
+    const { phone, newPhone, photo } = await restoreAtMediumQuality();
+    updateAccountSettings(newPhone.database, { cloudQuality: "original" });
+    await restore(newPhone);
+    expect(await newPhone.engine.findCloudOnlyData()).toBeNull();
+    expect(getFileMd5(newPhone, photo.originalPath)).toBe(getFileMd5(phone, photo.originalPath));
   });
 
   test("is not undone by the account's previous phone", async () => {

@@ -11,7 +11,7 @@ import {
 } from "../database/schema/syncTables";
 import { markAllTransfersDue } from "../database/syncFailures";
 import { createTaskQueue } from "../utils/createTaskQueue";
-import { deleteCloudCopy, hasCloudOnlyData, recordBackupProgress } from "./backup";
+import { deleteCloudCopy, findCloudOnlyData, recordBackupProgress } from "./backup";
 import { createScopeSocket } from "./createScopeSocket";
 import { createSyncWorkers } from "./createSyncWorkers";
 import { createThrottledCall } from "./createThrottledCall";
@@ -61,7 +61,7 @@ export function createSyncEngine({ onStatusChange, onUnauthorized, ...services }
     updateState,
     pauseForSignIn,
     requestRowSync: () => workers.rows.requestPass(),
-    onRowsSynced: requestTransfers,
+    requestTransfers,
   };
   const workers = createSyncWorkers(context);
   const scheduleStatus = createThrottledCall(publishStatus, { delayMs: STATUS_DELAY_MS, signal });
@@ -198,7 +198,7 @@ export function createSyncEngine({ onStatusChange, onUnauthorized, ...services }
     restore,
     adoptScope,
     listRestorableScopes: () => fetchRestorableScopes(context),
-    hasCloudOnlyData: () => hasCloudOnlyData(context),
+    findCloudOnlyData: () => findCloudOnlyData(context),
     deleteCloudCopy: () => deleteCloudCopy(context),
     enrolReport: (reportId) => commands.enrolReport(context, reportId),
     syncScope: (scopeId) => commands.syncScope(context, scopeId),

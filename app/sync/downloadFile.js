@@ -1,6 +1,11 @@
 import { downloadMedia, fetchMediaMetadata } from "../api/media";
 import { getRow } from "../database/applyLocalChange";
 import { updateFileFields, VARIANT_FIELDS } from "../database/fileTransfers";
+import {
+  deleteReducedDownload,
+  insertReducedDownload,
+  isReducedDownload,
+} from "../database/reducedDownloads";
 import { getEditedPath, getOriginalPath } from "../media/createMediaStorage";
 import SyncError from "./SyncError";
 import { getTransferQuality } from "./uploadFile";
@@ -10,7 +15,7 @@ const RESERVED_BYTE_COUNT = 100_000_000;
 
 async function downloadVerifiedFile(context, { cloudId, quality, destinationUri }) {
   const { database, fileSystem } = context;
-  const { md5, byteSize } = await fetchMediaMetadata(context, { cloudId, quality });
+  const { md5, byteSize, isReduced } = await fetchMediaMetadata(context, { cloudId, quality });
   if (fileSystem.getFreeBytes() < byteSize + RESERVED_BYTE_COUNT) {
     throw new SyncError("device_storage_full", `No space for ${byteSize} bytes`);
   }
@@ -20,21 +25,26 @@ async function downloadVerifiedFile(context, { cloudId, quality, destinationUri 
     if (fileSystem.getMd5(uri) !== md5) {
       throw new SyncError("checksum_mismatch", `The MD5 of download ${cloudId} is not ${md5}`);
     }
+    // In this order, a killed process never leaves a reduced file that counts as full-size.
+    if (isReduced) insertReducedDownload(database, cloudId);
     await fileSystem.move(uri, destinationUri);
+    if (!isReduced) deleteReducedDownload(database, cloudId);
   } finally {
     fileSystem.remove(uri);
   }
 }
 
-/** Fetches one variant of a row's file. A file that is already on the phone is never replaced. */
+/** Fetches one variant of a row's file. The only file that it replaces is a reduced download. */
 export async function downloadFile(context, { entity, row, variant }) {
   const { database, fileSystem, mediaStorage } = context;
   const { pathField, cloudIdField } = VARIANT_FIELDS[variant];
   const path = variant === "edited" ? getEditedPath(row.editId) : getOriginalPath(row);
   const destinationUri = mediaStorage.getUri(path);
-  if (!fileSystem.exists(destinationUri)) {
+  const cloudId = row[cloudIdField];
+  if (!fileSystem.exists(destinationUri) || isReducedDownload(database, cloudId)) {
     const quality = getTransferQuality(database, entity, row);
-    await downloadVerifiedFile(context, { cloudId: row[cloudIdField], quality, destinationUri });
+    await downloadVerifiedFile(context, { cloudId, quality, destinationUri });
+    mediaStorage.removeRenditions(variant === "edited" ? row : { ...row, editId: null });
   }
 
   // During the download the photo may have been edited, purged or removed.

@@ -15,6 +15,8 @@ import { deleteItem, listItems } from "../database/items";
 import { deletePhotos, listReportPhotos, setPhotoName } from "../database/photos";
 import { getReport, updateReport } from "../database/reports";
 import { getSyncScope } from "../database/syncScopes";
+import { createEdit } from "../domain/editGeometry";
+import { revertPhotoEdit, savePhotoEdit } from "../media/savePhotoEdit";
 
 jest.mock("socket.io-client", () => ({ io: jest.fn(jest.requireActual("socket.io-client").io) }));
 
@@ -107,6 +109,46 @@ test("a photo taken offline into an item that was deleted and purged is not lost
   await waitFor(() => expect(getFileMd5(leader, photo.originalPath)).not.toBeNull());
   expect(listReportPhotos(leader.database, reportId).map(({ id }) => id)).toEqual([photo.id]);
   expect(listItems(leader.database, reportId).map(({ id }) => id)).toEqual([item.id]);
+});
+
+test("emptying Recently deleted keeps a member's deletion that the leader has not seen", async () => {
+  const { leader, member, photo, reportId } = await openGroup();
+  leader.setConditions({ isOnline: false });
+  deletePhotos(member.database, [photo.id]);
+  await waitUntilSynced(member);
+  leader.setConditions({ isOnline: true });
+  await leader.engine.purgeDeleted([reportId]);
+  expect(getFileMd5(leader, photo.originalPath)).not.toBeNull();
+});
+
+test("an edit that wins over a concurrent Revert keeps its size", async () => {
+  const { leader, member, photo } = await openGroup();
+  const editedPhoto = await savePhotoEdit(leader, photo, createEdit(photo));
+  await waitFor(() => expect(getPhotoRow(member, photo).editedPath).not.toBeNull());
+  leader.setConditions({ isOnline: false });
+  revertPhotoEdit(member, photo.id);
+  await waitUntilSynced(member);
+  const { editId } = await savePhotoEdit(leader, editedPhoto, createEdit(photo));
+  leader.setConditions({ isOnline: true });
+  await waitFor(() => expect(getPhotoRow(member, photo).editId).toBe(editId));
+  expect(getPhotoRow(member, photo)).toMatchObject({ editedWidth: 32, editedHeight: 24 });
+});
+
+test("a join response that a pull has overtaken does not send the report again", async () => {
+  const { leader, member, group, photo } = await openGroup();
+  const { data: scope } = await member.api.post("/groups/join", { joinCode: group.joinCode });
+  setPhotoName(leader.database, photo.id, "Renamed");
+  await waitForName(member, photo, "Renamed");
+  member.requests.length = 0;
+  await member.engine.adoptScope(scope);
+  expect(member.requests).not.toContain("POST /sync/changes");
+});
+
+test("a member keeps a read-only copy after the leader deletes their account", async () => {
+  const { leader, member, photo, reportId } = await openGroup();
+  await leader.api.post("/account/delete", { password: leader.account.password });
+  await waitUntilReadOnly(member, reportId);
+  expect(getFileMd5(member, photo.originalPath)).not.toBeNull();
 });
 
 test("a removed member keeps a read-only copy", async () => {

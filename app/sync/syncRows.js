@@ -48,7 +48,7 @@ export function syncScopeRows(context, scopeId, { shouldSend }) {
     context.outdatedScopeIds.delete(scopeId);
     try {
       const isAccepted = await runScopeCycle(context, scopeId, { shouldSend });
-      context.onRowsSynced();
+      context.requestTransfers();
       return isAccepted;
     } catch (error) {
       context.outdatedScopeIds.add(scopeId);

@@ -90,16 +90,30 @@ function handleFailure(context, transfer, error) {
   return retryState;
 }
 
+/** A variant that is refused does not hold back the other, and one replaced meanwhile is dropped. */
+async function transferVariants(context, { direction, entity, row }) {
+  const transferFile = direction === "upload" ? uploadFile : downloadFile;
+  let refusal = null;
+  for (const variant of getPendingVariants(row, direction)) {
+    try {
+      await transferFile(context, { entity, row, variant });
+    } catch (error) {
+      const currentEditId = getRow(context.database, entity, row.id)?.editId;
+      if (variant === "edited" && currentEditId !== row.editId) continue;
+      if (!REFUSAL_CODES.includes(error.code)) throw error;
+      refusal = error;
+    }
+  }
+  if (refusal) throw refusal;
+}
+
 /** Resolves to "transferred", "refused" or "waiting". */
 async function runTransfer(context, transfer) {
   const { database } = context;
   const { direction, entity, row } = transfer;
-  const transferFile = direction === "upload" ? uploadFile : downloadFile;
   setUploadState(database, transfer, "uploading");
   try {
-    for (const variant of getPendingVariants(row, direction)) {
-      await transferFile(context, { entity, row, variant });
-    }
+    await transferVariants(context, transfer);
   } catch (error) {
     return handleFailure(context, transfer, error);
   }

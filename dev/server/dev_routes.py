@@ -23,6 +23,7 @@ class FaultsSchema(CamelCaseSchema):
     delay_ms = fields.Integer(validate=validate.Range(min=0))
     drop = fields.String(allow_none=True, validate=validate.OneOf(["request", "response"]))
     refuse_status = fields.Integer(allow_none=True, validate=validate.Range(400, 599))
+    is_disk_full = fields.Boolean()
     path_prefix = fields.String()
 
 

@@ -1,4 +1,4 @@
-"""WSGI middleware with the delay, drop and refuse switches."""
+"""WSGI middleware with the delay, drop, refuse and full-disk switches."""
 
 import errno
 import json
@@ -6,6 +6,7 @@ import time
 from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Literal
+from unittest.mock import patch
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from werkzeug.test import run_wsgi_app
@@ -18,6 +19,7 @@ class Faults:
     # "request" breaks the connection before the route runs, "response" after it has run.
     drop: Literal["request", "response"] | None = None
     refuse_status: int | None = None
+    is_disk_full: bool = False
     path_prefix: str = "/"
 
 
@@ -34,6 +36,9 @@ class FaultInjector:
         time.sleep(faults.delay_ms / 1000)
         if faults.refuse_status:
             return _create_refusal(faults.refuse_status)(environ, start_response)
+        if faults.is_disk_full:
+            with patch("pathlib.Path.open", side_effect=OSError(errno.ENOSPC, "Raised by the isDiskFull switch")):
+                return self._wsgi_app(environ, start_response)
         if faults.drop == "response":
             run_wsgi_app(self._wsgi_app, environ, buffered=True)
         if faults.drop:

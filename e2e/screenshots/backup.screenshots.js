@@ -49,4 +49,9 @@ test("backup", async ({ openPhone }) => {
   await newPhone.tap(t("backup.restore"));
   await newPhone.getText(MUG_REPORT.title).waitFor();
   await newPhone.saveScreenshot("backup/restoring");
+  await newPhone.openTab("settings");
+  await newPhone.getText(t("backup.manage")).last().click();
+  await newPhone.getText(t("backup.deleting.action")).click();
+  await waitForBackupText(newPhone, "deleting.missingData.title");
+  await newPhone.saveScreenshot("backup/delete-before-download");
 });

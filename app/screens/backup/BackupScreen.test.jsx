@@ -7,8 +7,10 @@ import SyncController from "../../components/SyncController";
 import { getAccountSettings } from "../../database/accountSettings";
 import { getBackupState, requestBackup } from "../../database/backupState";
 import { enrolScope } from "../../database/enrolment";
+import { updateFileFields } from "../../database/fileTransfers";
+import { insertReducedDownload } from "../../database/reducedDownloads";
 import { recordSyncFailure } from "../../database/syncFailures";
-import { listSyncScopes } from "../../database/syncScopes";
+import { listSyncScopes, updateSyncScope } from "../../database/syncScopes";
 import BackupScreen from "./BackupScreen";
 
 jest.mock("../../api/backup");
@@ -116,4 +118,20 @@ test("warns before deleting a cloud copy that this phone has not restored", asyn
   await pressButton("Cancel");
   expect(deleteBackup).not.toHaveBeenCalled();
   expect(listSyncScopes(database)).toHaveLength(2);
+});
+
+test("warns before deleting a cloud copy whose photos are larger than this phone's", async () => {
+  function prepare(database, report) {
+    startBackup(database, report);
+    updateSyncScope(database, report.id, { lastSyncedAt: 1 });
+    updateFileFields(database, "photo", report.items[0].photos[0].id, { cloudId: "cloud-1" });
+    insertReducedDownload(database, "cloud-1");
+    fetchRestorableScopes.mockResolvedValue([
+      { id: report.id, kind: "report", role: "owner", revision: 0 },
+    ]);
+  }
+  await renderBackup({ prepare });
+  await pressButton(/Delete cloud copy/);
+  expect(await screen.findByText("The full-size photos are only in the cloud")).toBeTruthy();
+  await pressButton("Cancel");
 });

@@ -12,11 +12,12 @@ export default function DeleteCloudCopyRow() {
   const engine = useSyncEngine();
 
   const [deleteCloudCopy, isDeleting] = useCloudAction(async () => {
-    const wouldLoseData = await engine.hasCloudOnlyData();
+    const cloudOnlyData = await engine.findCloudOnlyData();
+    const textKey = cloudOnlyData ? `backup.deleting.${cloudOnlyData}` : "backup.deleting";
     const isConfirmed = await showConfirmDialog({
-      title: t(wouldLoseData ? "backup.deleting.cloudOnlyTitle" : "backup.deleting.title"),
-      message: t(wouldLoseData ? "backup.deleting.cloudOnlyMessage" : "backup.deleting.message"),
-      confirmLabel: t(wouldLoseData ? "backup.deleting.cloudOnlyConfirm" : "common.delete"),
+      title: t(`${textKey}.title`),
+      message: t(`${textKey}.message`),
+      confirmLabel: t(cloudOnlyData ? "backup.deleting.cloudOnlyConfirm" : "common.delete"),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -77,7 +77,10 @@ test("copies library photos into the account's storage", async () => {
   switches.setState({ pickedImages: ["mug-front", "mug-chip"] });
   await pressButton("Library");
   await screen.findByText("Photos · 2");
-  expect(listAttachments(database, NOTE_ID).map(mediaStorage.hasCurrentFile)).toEqual([true, true]);
+  const photos = listAttachments(database, NOTE_ID);
+  // Lets the thumbnails finish, so that they update no state after the test.
+  await act(() => Promise.all(photos.map((row) => mediaStorage.ensureRendition(row, "thumbnail"))));
+  expect(photos.map(mediaStorage.hasCurrentFile)).toEqual([true, true]);
 });
 
 test("says when a photo cannot be stored", async () => {

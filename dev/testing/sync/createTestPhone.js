@@ -43,6 +43,7 @@ export async function createTestPhone(server, account, { isPro = true } = {}) {
     engine: null,
     status: null,
     requests: [],
+    pendingRequestCount: 0,
     isUnauthorized: false,
     interceptRequest: (request, send) => send(),
 
@@ -83,7 +84,12 @@ export async function createTestPhone(server, account, { isPro = true } = {}) {
   const fileSystem = interceptRequests(phone, async (request, send) => {
     if (!conditions.isOnline) throw new Error("The phone is offline");
     phone.requests.push(`${request.method} ${new URL(request.url).pathname}`);
-    return phone.interceptRequest(request, send);
+    phone.pendingRequestCount += 1;
+    try {
+      return await phone.interceptRequest(request, send);
+    } finally {
+      phone.pendingRequestCount -= 1;
+    }
   });
 
   await phone.signIn();

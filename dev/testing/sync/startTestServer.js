@@ -35,6 +35,7 @@ export async function startTestServer(settings = {}) {
     url,
     createAccount: async (plan) => (await axios.post(`${url}/dev/accounts`, { plan })).data,
     setPlan: (account, plan) => axios.put(`${url}/dev/accounts/${account.id}/plan`, { plan }),
+    setFaults: (faults) => axios.put(`${url}/dev/faults`, faults),
     async stop() {
       child.kill();
       await once(child, "exit");

@@ -7,10 +7,11 @@ import { updateAccountSettings } from "../../../app/database/accountSettings";
 import { getRow } from "../../../app/database/applyLocalChange";
 import { countChangeEventsByScope } from "../../../app/database/changeEvents";
 import { ENTITIES, SERVER_FIELDS } from "../../../app/database/entities";
+import { countPendingTransfers } from "../../../app/database/fileTransfers";
 import { createItem } from "../../../app/database/items";
 import { createReport } from "../../../app/database/reports";
 import { listScopeRows } from "../../../app/database/scopeRows";
-import { getSyncScope } from "../../../app/database/syncScopes";
+import { getSyncScope, listSyncScopes } from "../../../app/database/syncScopes";
 import { saveCapture } from "../../../app/media/saveCapture";
 import { createTestPhone } from "./createTestPhone";
 import { startTestServer } from "./startTestServer";
@@ -65,8 +66,9 @@ export function setUpSyncTests(serverSettings) {
   }
 
   const setPlan = (phone, plan) => server.setPlan(phone.account, plan);
+  const setFaults = (faults) => server.setFaults(faults);
 
-  return { openPhone, openPhoneWithPhoto, restoreOntoNewPhone, setPlan };
+  return { openPhone, openPhoneWithPhoto, restoreOntoNewPhone, setPlan, setFaults };
 }
 
 /** Returns the item of a new report; its `reportId` names the report. */
@@ -98,6 +100,11 @@ export function getFileMd5({ fileSystem, mediaStorage }, path) {
   return path ? fileSystem.getMd5(mediaStorage.getUri(path)) : null;
 }
 
+export async function getImageWidth({ fileSystem, mediaStorage }, path) {
+  const bytes = await fileSystem.readBytes(mediaStorage.getUri(path));
+  return (await sharp(bytes).metadata()).width;
+}
+
 /** Returns the fields of a scope's rows that all phones must agree on, by row id. */
 export function getSyncedRows({ database }, scopeId) {
   const entries = listScopeRows(database, getSyncScope(database, scopeId)).map(
@@ -109,10 +116,20 @@ export function getSyncedRows({ database }, scopeId) {
   return Object.fromEntries(entries);
 }
 
-/** Resolves once every enrolled scope of `phone` has nothing left to send or receive. */
+/**
+ * Resolves once every enrolled scope of `phone` has nothing left to send or receive. The status
+ * alone lags, and reads "synced" while a slow request has yet to show that the phone is behind.
+ */
 export async function waitUntilSynced(phone) {
-  await delay(ENGINE_REACTION_MS);
-  await waitFor(() => {
+  await waitFor(async () => {
+    const requestCount = phone.requests.length;
+    expect(phone.pendingRequestCount).toBe(0);
+    await delay(ENGINE_REACTION_MS);
+    expect(phone.requests).toHaveLength(requestCount);
+    const scopeIds = listSyncScopes(phone.database).map((scope) => scope.id);
+    for (const direction of ["upload", "download"]) {
+      expect(countPendingTransfers(phone.database, direction, scopeIds)).toEqual([]);
+    }
     expect(countChangeEventsByScope(phone.database).size).toBe(0);
     expect(new Set(Object.values(phone.status.scopes).map(({ state }) => state))).toEqual(
       new Set(["synced"]),

@@ -41,3 +41,4 @@ class MediaMetadataSchema(CamelCaseSchema):
     md5 = fields.String(required=True)
     byte_size = fields.Integer(required=True)
     mime_type = fields.String(required=True)
+    is_reduced = fields.Boolean(required=True, metadata={"description": "Whether the stored file is larger."})

@@ -30,6 +30,7 @@ class Rendition:
     mime_type: str
     md5: str
     byte_size: int
+    is_reduced: bool
 
 
 def upload_media(user: User, row_id: str, md5: str, edit_id: str | None) -> str:
@@ -78,14 +79,15 @@ def get_rendition(user: User, cloud_id: str, quality: str) -> Rendition:
 
     original_path = get_file_path(stored_file.owner_id, stored_file.id)
     if quality == "original" or (stored_file.max_dimension or 0) <= MAX_DIMENSIONS[quality]:
-        return Rendition(original_path, stored_file.mime_type, stored_file.md5, stored_file.byte_size)
+        return Rendition(original_path, stored_file.mime_type, stored_file.md5, stored_file.byte_size, is_reduced=False)
     path = get_file_path(stored_file.owner_id, stored_file.id, quality)
     if not path.exists():
         with create_temporary_path() as temporary_path:
             run_in_thread_pool(write_reduced_image, original_path, temporary_path, MAX_DIMENSIONS[quality])
             temporary_path.replace(path)
     content = path.read_bytes()
-    return Rendition(path, JPEG.mime_type, hashlib.md5(content, usedforsecurity=False).hexdigest(), len(content))
+    md5 = hashlib.md5(content, usedforsecurity=False).hexdigest()
+    return Rendition(path, JPEG.mime_type, md5, len(content), is_reduced=True)
 
 
 def _load_file_row(row_id: str) -> SyncRow:

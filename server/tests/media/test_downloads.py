@@ -23,7 +23,12 @@ def test_download_has_the_size_of_its_quality_and_matches_its_metadata(
     metadata = leader.client.get(f"/media/{cloud_id}/metadata?quality={quality}").get_json()
     content = download(leader, cloud_id, quality)
     assert Image.open(io.BytesIO(content)).size == expected_size
-    assert metadata == {"md5": get_md5(content), "byteSize": len(content), "mimeType": "image/jpeg"}
+    assert metadata == {
+        "md5": get_md5(content),
+        "byteSize": len(content),
+        "mimeType": "image/jpeg",
+        "isReduced": quality != "original",
+    }
 
 
 def test_reduced_copy_is_upright_and_has_no_exif(leader: Phone, report: Report) -> None:
