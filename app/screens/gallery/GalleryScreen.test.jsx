@@ -191,7 +191,7 @@ describe("actions", () => {
   test("a library photo is filed under the chosen description", async () => {
     await renderGallery();
     await press("Add photos to Carton");
-    await press("Add from library");
+    await press("Add from photo library");
     await press("Front view");
     expect(await screen.findByText("Carton_Front view_01")).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText(/^Adding photos/)).toBeNull());
