@@ -21,7 +21,7 @@ const BENEFIT_ICONS = {
   excelImport: "grid-outline",
 };
 
-export default function UpgradePanel({ trigger, onClose }) {
+export default function UpgradePanel({ trigger, onUpgraded, onClose }) {
   const { t } = useTranslation();
   const isPro = useSessionStore(selectIsPro);
   const { offer, notice, isBlocked, pendingAction, purchasePro, restorePro } = useProPurchase();
@@ -32,7 +32,8 @@ export default function UpgradePanel({ trigger, onClose }) {
     if (!isPro) return;
     onClose();
     showToast(t("upgrade.activated"), { tone: "success" });
-  }, [isPro, onClose, t]);
+    onUpgraded?.();
+  }, [isPro, onUpgraded, onClose, t]);
 
   const footer = (
     <>

@@ -4,9 +4,10 @@ import UpgradePanel from "./UpgradePanel";
 
 /** Shows the sheet that `showUpgradeSheet` requested. Mount it once per signed-in account. */
 export default function UpgradeSheet() {
-  const trigger = useUpgradeStore((state) => state.trigger);
+  const { trigger, onUpgraded } = useUpgradeStore();
 
   useEffect(() => hideUpgradeSheet, []);
 
-  return trigger ? <UpgradePanel trigger={trigger} onClose={hideUpgradeSheet} /> : null;
+  if (!trigger) return null;
+  return <UpgradePanel trigger={trigger} onUpgraded={onUpgraded} onClose={hideUpgradeSheet} />;
 }

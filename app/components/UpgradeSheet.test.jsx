@@ -12,13 +12,14 @@ import Button from "./Button";
 jest.mock("../api/billing");
 
 const onResult = jest.fn();
+const onUpgraded = jest.fn();
 let account;
 
 function GatedActions() {
   const { requirePro, requireReportSlot } = usePlanGate();
   return (
     <>
-      <Button label="Edit" onPress={() => onResult(requirePro("editor"))} />
+      <Button label="Edit" onPress={() => onResult(requirePro("editor", onUpgraded))} />
       <Button label="Add" onPress={() => onResult(requireReportSlot())} />
     </>
   );
@@ -35,6 +36,7 @@ async function openSheet(switchValues = {}) {
 }
 
 beforeEach(async () => {
+  onUpgraded.mockClear();
   account = await createTestAccount();
   useSessionStore.setState({ services: account.services });
   submitReceipt.mockReset().mockImplementation(async () => ({
@@ -51,6 +53,22 @@ test("a Pro feature opens the sheet under its own name", async () => {
 
   expect(onResult).toHaveBeenLastCalledWith(false);
   expect(screen.getByText("Editing photos needs Pro")).toBeOnTheScreen();
+});
+
+test("a purchase resumes the refused action once", async () => {
+  await openSheet();
+
+  await pressButton("Upgrade to Pro");
+
+  expect(onUpgraded).toHaveBeenCalledTimes(1);
+});
+
+test("dismissing the sheet drops the refused action", async () => {
+  await openSheet();
+
+  await pressButton("Not now");
+
+  expect(onUpgraded).not.toHaveBeenCalled();
 });
 
 test("a Pro account passes the gate", async () => {
@@ -116,7 +134,7 @@ test("a purchase whose receipt did not reach the server is completed by Restore"
 });
 
 test.each([
-  [{ purchaseOutcome: "unavailable" }, /store is not available/],
+  [{ purchaseOutcome: "unavailable" }, /cannot be bought in this app/],
   [{ isOnline: false }, /offline/],
 ])("with %j the sheet says why Pro cannot be bought", async (switchValues, expectedText) => {
   await openSheet(switchValues);

@@ -4,21 +4,24 @@ import { selectIsPro, useSessionStore } from "../stores/sessionStore";
 import { showUpgradeSheet } from "../stores/upgradeStore";
 import useAccountContext from "./useAccountContext";
 
-/** Each `require` function returns true, or opens the upgrade sheet and returns false. */
+/**
+ * Each `require` function returns true, or opens the upgrade sheet and returns false. Its optional
+ * `onUpgraded` resumes the refused action after a purchase.
+ */
 export default function usePlanGate() {
   const { database } = useAccountContext();
   const isPro = useSessionStore(selectIsPro);
 
   /** @param {"editor" | "group" | "qrSharing" | "excelImport" | "backup"} feature */
-  function requirePro(feature) {
+  function requirePro(feature, onUpgraded) {
     const isAllowed = getIsPro();
-    if (!isAllowed) showUpgradeSheet(feature);
+    if (!isAllowed) showUpgradeSheet(feature, onUpgraded);
     return isAllowed;
   }
 
-  function requireReportSlot() {
+  function requireReportSlot(onUpgraded) {
     const isAllowed = canAddReport({ isPro: getIsPro(), reportCount: countOwnReports(database) });
-    if (!isAllowed) showUpgradeSheet("reportLimit");
+    if (!isAllowed) showUpgradeSheet("reportLimit", onUpgraded);
     return isAllowed;
   }
 

@@ -22,7 +22,7 @@ export default function useStartBackup() {
   }
 
   return async function startBackup() {
-    if (!requirePro("backup")) return;
+    if (!requirePro("backup", startBackup)) return;
     if (!isFirstBackup || (await confirmFirstBackup())) runWrite(engine.backUpNow);
   };
 }

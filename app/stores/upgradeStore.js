@@ -7,13 +7,16 @@ import { create } from "zustand";
  *   UpgradeTrigger
  */
 
-export const useUpgradeStore = create(() => ({ trigger: null }));
+export const useUpgradeStore = create(() => ({ trigger: null, onUpgraded: null }));
 
-/** @param {UpgradeTrigger} trigger */
-export function showUpgradeSheet(trigger) {
-  useUpgradeStore.setState({ trigger });
+/**
+ * @param {UpgradeTrigger} trigger
+ * @param {(() => void) | null} onUpgraded Called if the account becomes Pro while the sheet is open.
+ */
+export function showUpgradeSheet(trigger, onUpgraded = null) {
+  useUpgradeStore.setState({ trigger, onUpgraded });
 }
 
 export function hideUpgradeSheet() {
-  useUpgradeStore.setState({ trigger: null });
+  useUpgradeStore.setState({ trigger: null, onUpgraded: null });
 }

@@ -23,6 +23,11 @@ export default function ListMenu({ list, visible, onClose }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
+  function openImport() {
+    if (requirePro("excelImport", openImport))
+      navigation.navigate("DescriptionImport", { listId: list.id });
+  }
+
   function deleteList() {
     if (!runWrite(deleteDescriptionList, list.id)) return;
     navigation.goBack();
@@ -52,9 +57,7 @@ export default function ListMenu({ list, visible, onClose }) {
           {
             icon: "download-outline",
             label: t("descriptions.import.title"),
-            onPress: () =>
-              requirePro("excelImport") &&
-              navigation.navigate("DescriptionImport", { listId: list.id }),
+            onPress: openImport,
           },
           {
             icon: "trash-outline",

@@ -43,12 +43,16 @@ export default function DescriptionsScreen({ navigation }) {
     return list;
   }
 
+  function openImport() {
+    if (requirePro("excelImport", openImport)) navigation.navigate("DescriptionImport");
+  }
+
   const headerButtons = (
     <>
       <IconButton
         icon="download-outline"
         label={t("descriptions.import.title")}
-        onPress={() => requirePro("excelImport") && navigation.navigate("DescriptionImport")}
+        onPress={openImport}
       />
       <IconButton
         icon="add"

@@ -46,7 +46,7 @@ export default function ExportFileSheet({ job, skippedNames, unsupportedCharacte
   function openShareLink() {
     onClose();
     // An existing link stays reachable without Pro, so that it can be revoked.
-    if (hasActiveLink || requirePro("qrSharing"))
+    if (hasActiveLink || requirePro("qrSharing", openShareLink))
       navigation.navigate("ShareLink", { exportJobId: job.id });
   }
 

@@ -33,7 +33,7 @@ export default function useGroupActions(reportId) {
   }
 
   async function start() {
-    if (!requirePro("group")) return;
+    if (!requirePro("group", start)) return;
     await runAction("start", async () => {
       await engine.enrolReport(reportId);
       await engine.adoptScope(await startGroup(api, reportId));

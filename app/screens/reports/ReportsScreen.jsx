@@ -28,7 +28,7 @@ export default function ReportsScreen({ navigation }) {
   const hasReports = reportRows.length > 0;
 
   function openNewReport() {
-    if (requireReportSlot()) navigation.navigate("ReportForm");
+    if (requireReportSlot(openNewReport)) navigation.navigate("ReportForm");
   }
 
   const header = (

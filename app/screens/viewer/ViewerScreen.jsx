@@ -62,7 +62,7 @@ export default function ViewerScreen({ navigation, route }) {
   const openSheet = (sheet) => setSheetRequest({ sheet, photos: [photo] });
 
   function openEditor() {
-    if (requirePro("editor")) navigation.navigate("Editor", { photoId: photo.id });
+    if (requirePro("editor", openEditor)) navigation.navigate("Editor", { photoId: photo.id });
   }
 
   function deletePhoto() {
