@@ -26,7 +26,7 @@ export default function CloudQualityRow() {
       <ListRow
         icon="image-outline"
         title={t("backup.quality")}
-        value={t(`backup.qualities.${cloudQuality}`)}
+        subtitle={t(`backup.qualities.${cloudQuality}`)}
         onPress={() => setIsChoosing(true)}
       />
       <ActionSheet

@@ -12,10 +12,17 @@ function shortenItemPart(name) {
   return [`${shortenedPart}…`, ...otherParts].join("_");
 }
 
-/** Returns `name` for a tile's two lines. A long word wraps at its first underscore. */
+/**
+ * Returns `name` for a tile's two lines. A word wraps at its first underscore if it is long, or if
+ * it would otherwise carry the end of the item name to the second line.
+ */
 export function formatTileName(name) {
-  return shortenItemPart(name)
-    .split(" ")
-    .map((word) => (word.length > LINE_LENGTH ? word.replace("_", `_${ZERO_WIDTH_SPACE}`) : word))
+  const words = shortenItemPart(name).split(" ");
+  const itemEndIndex = words.findIndex((word) => word.includes("_"));
+  return words
+    .map((word, index) => {
+      const needsBreak = word.length > LINE_LENGTH || (index > 0 && index === itemEndIndex);
+      return needsBreak ? word.replace("_", `_${ZERO_WIDTH_SPACE}`) : word;
+    })
     .join(" ");
 }

@@ -8,3 +8,7 @@ test.each([
 ])("a tile shows %j as %j", (name, expectedText) => {
   expect(formatTileName(name)).toBe(expectedText);
 });
+
+test("an item name of several words wraps before the description", () => {
+  expect(formatTileName("Thùng carton_Chồng thùng_01")).toBe("Thùng carton_\u200bChồng thùng_01");
+});

@@ -22,6 +22,7 @@ export default function AccountRow({ onPress }) {
   return (
     <ListRow
       title={user.email}
+      titleLines={1}
       subtitle={getStatusText()}
       left={<Avatar name={user.email} tone={isDeleted ? "neutral" : "accent"} />}
       right={isPro && !isDeleted && <Badge tone="accent" label={t("account.plan.proBadge")} />}
