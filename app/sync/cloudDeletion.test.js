@@ -12,7 +12,7 @@ import {
 } from "../../dev/testing/sync/syncHelpers";
 import { updateAccountSettings } from "../database/accountSettings";
 import { deletePhotos } from "../database/photos";
-import { deleteReport } from "../database/reports";
+import { deleteReport, getReport } from "../database/reports";
 
 const { openPhone, openPhoneWithPhoto, restoreOntoNewPhone } = setUpSyncTests();
 
@@ -54,6 +54,22 @@ describe("emptying Recently deleted", () => {
     await phone.engine.purgeDeleted([photo.reportId]);
     await waitUntilSynced(phone);
     expect(getFileMd5(phone, photo.originalPath)).toBeNull();
+  });
+
+  test("on another phone does not take a photo that this phone never sent", async () => {
+    const { phone, item } = await openPhoneWithPhoto();
+    await backUp(phone);
+    const otherPhone = await openPhone({ account: phone.account });
+    const unsentPhoto = await takePhoto(phone, item);
+    await waitFor(() => expect(phone.isUnauthorized).toBe(true));
+    await restore(otherPhone);
+    deleteReport(otherPhone.database, item.reportId);
+    await otherPhone.engine.purgeDeleted([item.reportId]);
+
+    await phone.signIn();
+    await phone.engine.syncScope(item.reportId);
+    expect(getFileMd5(phone, unsentPhoto.originalPath)).not.toBeNull();
+    expect(getReport(phone.database, item.reportId).deletedAt).toBeNull();
   });
 });
 

@@ -1,6 +1,8 @@
 import { fetchChangedRows } from "../api/sync";
 import { applyRemoteRows } from "../database/applyRemoteRows";
 import { isScopeReplaced, storeRemoteScope } from "../database/enrolment";
+import { isUnsafePurge } from "../database/isUnsafePurge";
+import { restoreReport } from "../database/reports";
 import { getSyncScope, updateSyncScope } from "../database/syncScopes";
 import { removePurgedFiles } from "../media/purgeDeleted";
 
@@ -11,9 +13,12 @@ function storePage(database, page) {
     // The page was cut at a cursor of the previous copy, so it is dropped and the pull starts over.
     if (isReplaced) return { changes: [], hasMore: true };
 
+    const purgedReport = page.rows.find((row) => isUnsafePurge(database, row));
     const changes = applyRemoteRows(database, page.rows);
     const lastSyncedAt = page.hasMore ? undefined : Date.now();
     updateSyncScope(database, page.scope.id, { cursor: page.cursor, lastSyncedAt });
+    // After the cursor has moved, so that the server knows this restore follows the delete.
+    if (purgedReport) restoreReport(database, purgedReport.id);
     return { changes, hasMore: page.hasMore };
   });
 }
