@@ -2,8 +2,6 @@ import { createInstance } from "i18next";
 import en from "./en";
 import vi from "./vi";
 
-export const LANGUAGES = ["en", "vi"];
-
 /** Each language under its own name, which is never translated. */
 export const LANGUAGE_OPTIONS = [
   { value: "en", label: "English" },

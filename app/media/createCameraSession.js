@@ -58,7 +58,7 @@ export function createCameraSession() {
   }
 
   /** Resolves to expo-camera's `{ uri, width, height }`. */
-  async function takePicture() {
+  async function capturePhoto() {
     // A shot can be queued behind a recording, and Android binds no photo output in video mode.
     setMode("picture");
     await waitUntilReady();
@@ -92,7 +92,7 @@ export function createCameraSession() {
     store,
     restart,
     setMode,
-    takePicture,
+    capturePhoto,
     recordVideo,
     setView: (cameraView) => {
       view = cameraView;

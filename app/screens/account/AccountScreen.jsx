@@ -8,7 +8,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { selectIsAccountDeleted, selectIsPro, useSessionStore } from "../../stores/sessionStore";
 import { showUpgradeSheet } from "../../stores/upgradeStore";
 import styles from "./AccountScreen.styles";
@@ -30,7 +30,7 @@ export default function AccountScreen() {
   );
 
   return (
-    <Screen header={<ScreenHeader title={t("account.title")} />} footer={footer}>
+    <Screen header={<StackHeader title={t("account.title")} />} footer={footer}>
       <View style={styles.identity}>
         <Avatar name={user.email} tone={isDeleted ? "neutral" : "accent"} isLarge />
         <AppText variant="rowTitle" isCentered selectable style={styles.email}>

@@ -5,7 +5,7 @@ import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import Section from "../../components/Section";
 import SwitchRow from "../../components/SwitchRow";
 import useBackupSummary from "../../hooks/useBackupSummary";
@@ -31,7 +31,7 @@ export default function BackupScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader title={t("backup.title")} />}
+      header={<StackHeader title={t("backup.title")} />}
       footer={
         <Button
           icon="cloud-upload"

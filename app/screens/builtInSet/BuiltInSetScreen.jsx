@@ -3,7 +3,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import Section from "../../components/Section";
 import { getOrCreateSetCopy } from "../../database/descriptionLists";
 import {
@@ -34,7 +34,7 @@ export default function BuiltInSetScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <ScreenHeader
+        <StackHeader
           title={name[language]}
           subtitle={t("descriptions.entryCount", { count: entries.length })}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import LoadingView from "../../components/LoadingView";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getDefect } from "../../database/defects";
 import { getReport } from "../../database/reports";
 import { reports } from "../../database/schema/reportTables";
@@ -58,7 +58,7 @@ export default function CaptureScreen({ route }) {
   }
 
   const blockingState = renderBlockingState();
-  if (blockingState) return <Screen header={<ScreenHeader isClose />}>{blockingState}</Screen>;
+  if (blockingState) return <Screen header={<StackHeader isClose />}>{blockingState}</Screen>;
   return (
     <CaptureWorkspace report={report} itemId={itemId} description={description} defect={defect} />
   );

@@ -21,7 +21,7 @@ import ItemButton from "./ItemButton";
 import ItemSheet from "./ItemSheet";
 import NextFileName from "./NextFileName";
 import ShutterBar from "./ShutterBar";
-import TopBar from "./TopBar";
+import CaptureHeader from "./CaptureHeader";
 import Viewfinder from "./Viewfinder";
 
 /** The camera and its controls, shown once the permission is granted. */
@@ -36,10 +36,10 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
   const [flashMode, setFlashMode] = useState("off");
   const [openSheet, setOpenSheet] = useState(null);
 
-  const { notice, showNotice, dismissNotice, dismissPersistentNotice } = useNotice();
-  const gpsStamp = useGpsStamp(showNotice);
-  const { importPhotos, isImporting } = useLibraryImport(showNotice);
-  const shutter = useShutter({ session, gpsStamp, isVisible, showNotice });
+  const { notice, displayNotice, dismissNotice, dismissPersistentNotice } = useNotice();
+  const gpsStamp = useGpsStamp(displayNotice);
+  const { importPhotos, isImporting } = useLibraryImport(displayNotice);
+  const shutter = useShutter({ session, gpsStamp, isVisible, displayNotice });
   const defectMode = useDefectMode(report.id, defect);
   const { draft } = defectMode;
   const selection = useShotSelection({
@@ -64,7 +64,7 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
   async function runCapture(capture) {
     if (!item) return setOpenSheet("item");
     const hint = getMissingChoiceHint();
-    if (hint) return showNotice(hint);
+    if (hint) return displayNotice(hint);
     if (draft && !(await defectMode.confirmShot())) return;
 
     // During a burst, the user has not yet seen that an earlier shot failed.
@@ -88,7 +88,7 @@ export default function CaptureWorkspace({ report, itemId, description, defect }
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <TopBar
+      <CaptureHeader
         notice={notice}
         isVideoMode={isVideoMode}
         isBusy={shutter.isBusy}

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { DEFECT_CLASS_TONES } from "../../components/DefectClassBadge";
 import EmptyState from "../../components/EmptyState";
 import { spacing, tones } from "../../theme";
-import CameraPreview from "./CameraPreview";
+import CameraFeed from "./CameraFeed";
 import styles from "./Viewfinder.styles";
 import ViewfinderControls from "./ViewfinderControls";
 
@@ -48,7 +48,7 @@ export default function Viewfinder({
       >
         <View style={[styles.picture, { aspectRatio: ASPECT_RATIO }]}>
           {isCameraMounted && (
-            <CameraPreview
+            <CameraFeed
               key={mountKey}
               session={session}
               flashMode={flashMode}

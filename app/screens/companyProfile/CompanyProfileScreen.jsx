@@ -6,7 +6,7 @@ import Card from "../../components/Card";
 import ListRow from "../../components/ListRow";
 import PhotoThumbnail from "../../components/PhotoThumbnail";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import TextField from "../../components/TextField";
 import { updateAccountSettings } from "../../database/accountSettings";
 import { getAttachment } from "../../database/attachments";
@@ -52,7 +52,7 @@ export default function CompanyProfileScreen() {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t("exporting.company.title")} />}>
+    <Screen header={<StackHeader title={t("exporting.company.title")} />}>
       <View aria-hidden style={styles.page}>
         <View style={styles.pageHeader}>
           {logo && (

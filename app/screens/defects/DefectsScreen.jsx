@@ -8,7 +8,7 @@ import DefectRow from "../../components/defects/DefectRow";
 import EmptyState from "../../components/EmptyState";
 import { LIST_WINDOW_SIZE } from "../../components/listWindowSize";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { listDefects } from "../../database/defects";
 import { getReportStatus } from "../../database/findings";
 import { defects, items, photos, reports } from "../../database/schema/reportTables";
@@ -40,7 +40,7 @@ export default function DefectsScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <ScreenHeader
+        <StackHeader
           title={t("defects.title")}
           subtitle={rows.length > 0 ? formatDefectCounts(t, totalCounts) : null}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import LoadingView from "../../components/LoadingView";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { readWorkbook } from "../../export/workbookImport/readWorkbook";
 import useServices from "../../hooks/useServices";
 import ImportPreview from "./ImportPreview";
@@ -40,7 +40,7 @@ export default function DescriptionImportScreen({ route }) {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t("descriptions.import.title")} />}>
+    <Screen header={<StackHeader title={t("descriptions.import.title")} />}>
       {state.status === "reading" && <LoadingView message={t("descriptions.import.reading")} />}
       {state.status === "idle" && (
         <EmptyState

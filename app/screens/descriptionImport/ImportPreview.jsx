@@ -6,7 +6,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import Section from "../../components/Section";
 import Stepper from "../../components/Stepper";
 import {
@@ -65,7 +65,7 @@ export default function ImportPreview({ fileName, sheets, initialListId = null }
 
   return (
     <Screen
-      header={<ScreenHeader title={t("descriptions.import.title")} subtitle={fileName} />}
+      header={<StackHeader title={t("descriptions.import.title")} subtitle={fileName} />}
       footer={
         <Button
           label={t("descriptions.import.submit", { count: entries.length })}

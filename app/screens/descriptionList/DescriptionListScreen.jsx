@@ -6,7 +6,7 @@ import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getDescriptionList, setDescriptionEntries } from "../../database/descriptionLists";
 import { descriptionLists } from "../../database/schema/accountTables";
 import { moveElement } from "../../domain/ordering";
@@ -37,7 +37,7 @@ export default function DescriptionListScreen({ route }) {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader
+        <StackHeader
           title={list.name}
           subtitle={joinDetails(
             t("descriptions.entryCount", { count: list.entries.length }),

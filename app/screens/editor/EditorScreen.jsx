@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import LoadingView from "../../components/LoadingView";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import PhotoEditor from "./PhotoEditor";
 import useEditorSource from "./useEditorSource";
 
@@ -12,7 +12,7 @@ export default function EditorScreen({ route }) {
 
   if (source) return <PhotoEditor source={source} />;
   return (
-    <Screen isScrollable={false} header={<ScreenHeader isClose />}>
+    <Screen isScrollable={false} header={<StackHeader isClose />}>
       {hasFailed ? (
         <EmptyState
           icon="image-outline"

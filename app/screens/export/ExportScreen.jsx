@@ -5,7 +5,7 @@ import Card from "../../components/Card";
 import IconButton from "../../components/IconButton";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import SegmentedControl from "../../components/SegmentedControl";
 import { defects, photos } from "../../database/schema/reportTables";
 import { estimateExportSizes } from "../../export/estimateExportSize";
@@ -61,7 +61,7 @@ export default function ExportScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <ScreenHeader
+        <StackHeader
           title={t("exporting.title")}
           subtitle={formatMediaCounts(t, estimate)}
           right={

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import IconButton from "../../components/IconButton";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 
 export default function GalleryHeader({ reportTitle, photos, selection }) {
   const { t } = useTranslation();
 
   if (!selection.isActive) {
     return (
-      <ScreenHeader
+      <StackHeader
         title={t("gallery.title")}
         subtitle={reportTitle}
         right={
@@ -26,7 +26,7 @@ export default function GalleryHeader({ reportTitle, photos, selection }) {
   const count = selection.selectedPhotos.length;
   const isAllSelected = count > 0 && count === photos.length;
   return (
-    <ScreenHeader
+    <StackHeader
       title={count > 0 ? t("gallery.selectedCount", { count }) : t("gallery.selectPhotos")}
       isClose
       onBack={selection.stop}

@@ -4,7 +4,7 @@ import ActionSheet from "../../components/ActionSheet";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { reorderPhoto } from "../../database/photos";
 import useBackHandler from "../../hooks/useBackHandler";
 import useWrite from "../../hooks/useWrite";
@@ -42,7 +42,7 @@ export default function ReorderView({ item, photos, onDone }) {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader title={t("gallery.reorder.start")} subtitle={item.name} onBack={onDone} />
+        <StackHeader title={t("gallery.reorder.start")} subtitle={item.name} onBack={onDone} />
       }
       footer={<Button label={t("common.done")} onPress={onDone} />}
     >

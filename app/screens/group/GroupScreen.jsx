@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getReport } from "../../database/reports";
 import { reports } from "../../database/schema/reportTables";
 import useLiveQuery from "../../hooks/useLiveQuery";
@@ -17,7 +17,7 @@ export default function GroupScreen({ navigation, route }) {
   const report = useLiveQuery(getReport, [reportId], [reports]);
   const { isOwner, isReadOnly, group } = useReportAccess(reportId);
   const actions = useGroupActions(reportId);
-  const header = <ScreenHeader title={t("group.title")} subtitle={report?.title} />;
+  const header = <StackHeader title={t("group.title")} subtitle={report?.title} />;
 
   if (isReadOnly) {
     return (

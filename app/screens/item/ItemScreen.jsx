@@ -6,7 +6,7 @@ import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import ItemActions from "../../components/ItemActions";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getItem, listItems } from "../../database/items";
 import { listItemPhotos } from "../../database/photos";
 import { getReport } from "../../database/reports";
@@ -54,7 +54,7 @@ export default function ItemScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={item.name} subtitle={report.title} right={canEdit && menuButton} />
+        <StackHeader title={item.name} subtitle={report.title} right={canEdit && menuButton} />
       }
       footer={
         canEdit && (

@@ -7,7 +7,7 @@ import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import RequestErrorBanner from "../../components/RequestErrorBanner";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import TextField from "../../components/TextField";
 import { parseJoinCode, parseJoinQrText } from "../../domain/joinCodes";
 import useApi from "../../hooks/useApi";
@@ -62,7 +62,7 @@ export default function JoinGroupScreen({ navigation }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t("group.join.title")} />}
+      header={<StackHeader title={t("group.join.title")} />}
       footer={
         <>
           {isOnline ? (

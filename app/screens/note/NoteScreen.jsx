@@ -5,7 +5,7 @@ import AppTextInput from "../../components/AppTextInput";
 import Banner from "../../components/Banner";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { deleteNote, restoreNote } from "../../database/notes";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
 import useFormatters from "../../hooks/useFormatters";
@@ -51,7 +51,7 @@ export default function NoteScreen({ navigation, route }) {
 
   const header = (
     <>
-      <ScreenHeader
+      <StackHeader
         title={t(draft.note ? "notebook.note" : "notebook.newNote")}
         subtitle={getSaveStatus()}
         onBack={handleBack}

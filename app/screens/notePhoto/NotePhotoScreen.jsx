@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import ToolBar from "../../components/ToolBar";
 import { getAttachment } from "../../database/attachments";
 import { attachments } from "../../database/schema/accountTables";
@@ -44,7 +44,7 @@ export default function NotePhotoScreen({ navigation, route }) {
   }
 
   return (
-    <Screen header={<ScreenHeader title={photo.name} />} isScrollable={false}>
+    <Screen header={<StackHeader title={photo.name} />} isScrollable={false}>
       <View onLayout={handleLayout} style={styles.page}>
         {!hasFile && (
           <EmptyState

@@ -7,7 +7,7 @@ import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { listRecentlyDeleted, RECENTLY_DELETED_TABLES } from "../../database/recentlyDeleted";
 import { RETENTION_DAYS } from "../../domain/retention";
 import useLiveQuery from "../../hooks/useLiveQuery";
@@ -24,7 +24,7 @@ export default function RecentlyDeletedScreen() {
   const restoreEntry = useEntryRestore();
   const { purgeEntries, isPurging } = usePurge(entries);
   const [now] = useState(Date.now);
-  const header = <ScreenHeader title={t("trash.title")} />;
+  const header = <StackHeader title={t("trash.title")} />;
   const retentionText = t("trash.retention", { days: RETENTION_DAYS });
 
   if (entries.length === 0) {

@@ -7,7 +7,7 @@ import IconButton from "../../components/IconButton";
 import ItemActions from "../../components/ItemActions";
 import ItemNameSheet from "../../components/ItemNameSheet";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { createItem, reorderItem } from "../../database/items";
 import { getReport } from "../../database/reports";
 import { listItemSummaries, SUMMARY_TABLES } from "../../database/reportSummaries";
@@ -33,7 +33,7 @@ export default function ReportScreen({ navigation, route }) {
 
   if (!report || report.deletedAt) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={<StackHeader />}>
         <EmptyState
           icon="trash-outline"
           title={t("reports.goneTitle")}
@@ -65,7 +65,7 @@ export default function ReportScreen({ navigation, route }) {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader
+        <StackHeader
           right={
             <IconButton
               icon="ellipsis-horizontal"

@@ -6,7 +6,7 @@ import AqlVerdict from "../../components/aql/AqlVerdict";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { addTallies, countTallies, removeLatestTally } from "../../database/defects";
 import { getReportStatus, saveSampling } from "../../database/findings";
 import { getReport } from "../../database/reports";
@@ -70,7 +70,7 @@ export default function ReportAqlScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <ScreenHeader
+        <StackHeader
           title={t("aql.title")}
           subtitle={t("aql.standard")}
           right={<AqlHelpButton />}

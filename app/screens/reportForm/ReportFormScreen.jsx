@@ -4,7 +4,7 @@ import { View } from "react-native";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import SegmentedControl from "../../components/SegmentedControl";
 import TextField from "../../components/TextField";
 import useDiscardGuard from "../../hooks/useDiscardGuard";
@@ -51,10 +51,7 @@ export default function ReportFormScreen({ navigation, route }) {
     <Screen
       scrollRef={scrollRef}
       header={
-        <ScreenHeader
-          isClose
-          title={reportId ? t("reports.editDetails") : t("reports.newReport")}
-        />
+        <StackHeader isClose title={reportId ? t("reports.editDetails") : t("reports.newReport")} />
       }
       footer={
         <Button label={reportId ? t("common.save") : t("reports.create")} onPress={submitForm} />

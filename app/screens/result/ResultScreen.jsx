@@ -4,7 +4,7 @@ import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import GroupSyncSummary from "../../components/GroupSyncSummary";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { FINDINGS_TABLES, getReportFindings } from "../../database/findings";
 import { getReport } from "../../database/reports";
 import { defects, items, photos, reports } from "../../database/schema/reportTables";
@@ -41,7 +41,7 @@ export default function ResultScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t("result.title")} subtitle={report.title} />}
+      header={<StackHeader title={t("result.title")} subtitle={report.title} />}
       footer={footer}
     >
       {isReadOnly && <Banner icon="lock-closed" message={t("common.readOnly")} />}

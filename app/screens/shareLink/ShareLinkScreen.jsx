@@ -2,7 +2,7 @@ import { isFuture } from "date-fns/isFuture";
 import { useTranslation } from "react-i18next";
 import Card from "../../components/Card";
 import ListRow from "../../components/ListRow";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getExportJob } from "../../database/exportJobs";
 import { exportJobs } from "../../database/schema/exportTables";
 import useFormatters from "../../hooks/useFormatters";
@@ -20,7 +20,7 @@ export default function ShareLinkScreen({ route }) {
 
   return (
     <Content
-      header={<ScreenHeader title={t("sharing.title")} />}
+      header={<StackHeader title={t("sharing.title")} />}
       shareLink={job.shareLink}
       actions={actions}
     >

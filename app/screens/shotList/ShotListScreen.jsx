@@ -7,7 +7,7 @@ import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import ListRow from "../../components/ListRow";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getItem, setRequiredDescriptions } from "../../database/items";
 import { items } from "../../database/schema/reportTables";
 import { addShot, removeShot } from "../../database/shotLists";
@@ -64,7 +64,7 @@ export default function ShotListScreen({ route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={t("item.shotList.title")} subtitle={name} />}
+      header={<StackHeader title={t("item.shotList.title")} subtitle={name} />}
       footer={
         <Button icon="add" label={t("item.shotList.add")} onPress={() => setIsPicking(true)} />
       }

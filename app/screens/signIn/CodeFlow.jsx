@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import PasswordField from "../../components/PasswordField";
 import RequestErrorBanner from "../../components/RequestErrorBanner";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import {
   getEmailError,
   getNewPasswordError,
@@ -58,7 +58,7 @@ export default function CodeFlow({ initialEmail, labels, requestCode, confirmCod
   }
 
   return (
-    <AuthLayout header={<ScreenHeader />}>
+    <AuthLayout header={<StackHeader />}>
       <StepHeading title={labels.title} message={labels.message} />
       <EmailField
         {...emailField.inputProps}

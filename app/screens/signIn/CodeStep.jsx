@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import RequestErrorBanner from "../../components/RequestErrorBanner";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import TextField from "../../components/TextField";
 import { CODE_LENGTH, getCodeError, normalizeCode } from "../../domain/credentials";
 import useRequest from "../../hooks/useRequest";
@@ -32,7 +32,7 @@ export default function CodeStep({ email, confirmLabel, onConfirm, onResend }) {
   }
 
   return (
-    <AuthLayout header={<ScreenHeader />}>
+    <AuthLayout header={<StackHeader />}>
       <StepHeading
         title={t("account.code.title")}
         message={t("account.code.message", { email, length: CODE_LENGTH })}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import IconButton from "../../components/IconButton";
 import Screen from "../../components/Screen";
-import ScreenHeader from "../../components/ScreenHeader";
+import StackHeader from "../../components/StackHeader";
 import { getPhoto } from "../../database/photos";
 import { photos as photosTable } from "../../database/schema/reportTables";
 import { getAuthorEmail } from "../../domain/photoAuthor";
@@ -45,7 +45,7 @@ export default function ViewerScreen({ navigation, route }) {
 
   if (index === -1) {
     return (
-      <Screen header={<ScreenHeader />}>
+      <Screen header={<StackHeader />}>
         <EmptyState
           icon="image-outline"
           title={t("viewer.goneTitle")}
@@ -70,7 +70,7 @@ export default function ViewerScreen({ navigation, route }) {
   }
 
   const header = (
-    <ScreenHeader
+    <StackHeader
       title={photo.name}
       subtitle={joinDetails(
         t("viewer.counter", { current: index + 1, total: photos.length }),

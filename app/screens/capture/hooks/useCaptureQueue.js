@@ -15,7 +15,7 @@ const EXPLAINED_ERROR_CODES = ["diskFull", "emptyFile", "timeout"];
  * Runs captures one at a time in shutter order, saves them, and reports failures. Leaving the screen
  * calls `onLeave` and waits for the queue; if a capture then fails, the screen stays to say so.
  */
-export default function useCaptureQueue({ showNotice, onLeave }) {
+export default function useCaptureQueue({ displayNotice, onLeave }) {
   const { t } = useTranslation();
   const { formatByteSize } = useFormatters();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export default function useCaptureQueue({ showNotice, onLeave }) {
     const freeBytes = fileSystem.getFreeBytes();
     if (freeBytes >= LOW_SPACE_BYTES || hasWarnedOfSpace.current) return;
     hasWarnedOfSpace.current = true;
-    showNotice(t("capture.notices.lowSpace", { size: formatByteSize(freeBytes) }));
+    displayNotice(t("capture.notices.lowSpace", { size: formatByteSize(freeBytes) }));
   }
 
   function reportFailure(error) {
@@ -41,7 +41,7 @@ export default function useCaptureQueue({ showNotice, onLeave }) {
     const code = isDiskFull(fileSystem) ? "diskFull" : error.code;
     const isExplained = EXPLAINED_ERROR_CODES.includes(code);
     if (!isExplained) console.warn("Capture failed", error);
-    showNotice(t(`capture.errors.${isExplained ? code : "unknown"}`), {
+    displayNotice(t(`capture.errors.${isExplained ? code : "unknown"}`), {
       tone: "danger",
       isPersistent: true,
     });

@@ -7,7 +7,7 @@ import useServices from "../../../hooks/useServices";
  * Watches the position while `gpsStamp` is on and the screen is focused. Returns a function that
  * gives the latest position or null at once, so the shutter never waits for a fix.
  */
-export default function useLatestPosition(gpsStamp, showNotice) {
+export default function useLatestPosition(gpsStamp, displayNotice) {
   const { t } = useTranslation();
   const { location } = useServices();
   const isWatching = useIsFocused() && gpsStamp.isEnabled;
@@ -22,7 +22,7 @@ export default function useLatestPosition(gpsStamp, showNotice) {
       });
     } catch (error) {
       console.warn("Watching the position failed", error);
-      showNotice(t("capture.notices.locationUnavailable"));
+      displayNotice(t("capture.notices.locationUnavailable"));
       return null;
     }
   });

@@ -5,7 +5,7 @@ import { showToast } from "../../../stores/showToast";
 const NOTICE_DURATION_MS = 5000;
 
 /**
- * The notice in the top row. `showNotice` takes showToast's arguments, plus `isPersistent` for a
+ * The notice in the top row. `displayNotice` takes showToast's arguments, plus `isPersistent` for a
  * notice that must not be missed: it stays until it is dismissed, and returns after a later timed
  * notice. Once the screen has closed, a notice is shown as a toast.
  */
@@ -14,7 +14,7 @@ export default function useNotice() {
   const [persistentNotice, setPersistentNotice] = useState(null);
   const isClosed = useRef(false);
 
-  const showNotice = useCallback((message, { isPersistent, ...options } = {}) => {
+  const displayNotice = useCallback((message, { isPersistent, ...options } = {}) => {
     if (isClosed.current) {
       showToast(message, options);
       return;
@@ -40,7 +40,7 @@ export default function useNotice() {
 
   return {
     notice: timedNotice ?? persistentNotice,
-    showNotice,
+    displayNotice,
     dismissNotice: () => (timedNotice ? setTimedNotice(null) : setPersistentNotice(null)),
     dismissPersistentNotice: () => setPersistentNotice(null),
   };

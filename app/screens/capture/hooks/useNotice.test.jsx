@@ -9,8 +9,8 @@ afterEach(() => jest.useRealTimers());
 
 test("a persistent notice returns after a later timed notice expires", () => {
   const { result } = renderHook(useNotice);
-  act(() => result.current.showNotice("Not saved", { isPersistent: true }));
-  act(() => result.current.showNotice("Low space"));
+  act(() => result.current.displayNotice("Not saved", { isPersistent: true }));
+  act(() => result.current.displayNotice("Low space"));
   expect(result.current.notice.message).toBe("Low space");
 
   act(() => jest.runOnlyPendingTimers());
@@ -20,7 +20,7 @@ test("a persistent notice returns after a later timed notice expires", () => {
 test("a notice after the screen has closed is shown as a toast", () => {
   const { result, unmount } = renderHook(useNotice);
   unmount();
-  result.current.showNotice("Not added", { tone: "danger" });
+  result.current.displayNotice("Not added", { tone: "danger" });
 
   expect(showToast).toHaveBeenCalledWith("Not added", { tone: "danger" });
 });

@@ -11,13 +11,13 @@ import useVideoRecorder from "./useVideoRecorder";
  * Takes photos and videos. `filing` is `{ itemId, description, defect? }` as it was when the shutter
  * was pressed. Both actions resolve to the saved row, or to null after showing the failure.
  */
-export default function useShutter({ session, gpsStamp, isVisible, showNotice }) {
+export default function useShutter({ session, gpsStamp, isVisible, displayNotice }) {
   const { mediaStorage } = useAccountContext();
   const [barcodeHistory] = useState(createBarcodeHistory);
-  const getPosition = useLatestPosition(gpsStamp, showNotice);
-  const recorder = useVideoRecorder({ session, isVisible, showNotice });
+  const getPosition = useLatestPosition(gpsStamp, displayNotice);
+  const recorder = useVideoRecorder({ session, isVisible, displayNotice });
   const { enqueueCapture, isBusy } = useCaptureQueue({
-    showNotice,
+    displayNotice,
     onLeave: recorder.stopRecording,
   });
 
@@ -33,7 +33,7 @@ export default function useShutter({ session, gpsStamp, isVisible, showNotice })
       barcodes: barcodeHistory.listRecentBarcodes(),
     };
     const photo = await enqueueCapture(async () => {
-      const { uri, width, height } = await session.takePicture();
+      const { uri, width, height } = await session.capturePhoto();
       return { sourceUri: uri, photoFields: { ...fields, kind: "photo", width, height } };
     });
     if (photo) {

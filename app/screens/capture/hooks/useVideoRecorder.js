@@ -10,7 +10,7 @@ const MAX_VIDEO_BYTES = 100e6;
 const LIMIT_REACHED_RATIO = 0.9;
 
 /** Records videos through the camera `session`, and stops when the screen is no longer visible. */
-export default function useVideoRecorder({ session, isVisible, showNotice }) {
+export default function useVideoRecorder({ session, isVisible, displayNotice }) {
   const { t } = useTranslation();
   const { camera, fileSystem } = useServices();
   const [isSoundOn, setIsSoundOn] = useAccountPreference("isVideoSoundOn", true);
@@ -38,7 +38,7 @@ export default function useVideoRecorder({ session, isVisible, showNotice }) {
     const { granted } = permission.granted ? permission : await showPermissionDialog();
     if (!granted) {
       setIsSoundOn(false);
-      showNotice(t("capture.notices.microphoneDenied"));
+      displayNotice(t("capture.notices.microphoneDenied"));
     }
     return granted;
   }
@@ -67,12 +67,12 @@ export default function useVideoRecorder({ session, isVisible, showNotice }) {
 
   function announceSaved(video) {
     if (stopController.current.signal.aborted) {
-      showNotice(t("capture.notices.videoSaved"), { tone: "success" });
+      displayNotice(t("capture.notices.videoSaved"), { tone: "success" });
       return;
     }
     // Below the size limit, the phone ended it: the disk filled, or a call took the camera.
     const isAtLimit = video.byteSize >= MAX_VIDEO_BYTES * LIMIT_REACHED_RATIO;
-    showNotice(t(`capture.notices.${isAtLimit ? "videoLimit" : "videoInterrupted"}`), {
+    displayNotice(t(`capture.notices.${isAtLimit ? "videoLimit" : "videoInterrupted"}`), {
       isPersistent: true,
     });
   }

@@ -4,8 +4,8 @@ import IconButton from "../../components/IconButton";
 import SegmentedControl from "../../components/SegmentedControl";
 import Touchable from "../../components/Touchable";
 import RecordingTimer from "./RecordingTimer";
-import styles from "./TopBar.styles";
-import TopBarNotice from "./TopBarNotice";
+import styles from "./CaptureHeader.styles";
+import CaptureNotice from "./CaptureNotice";
 
 const FLASH_ICONS = {
   off: "flash-off-outline",
@@ -17,7 +17,7 @@ const PHOTO_FLASH_MODES = ["off", "auto", "on", "torch"];
 const VIDEO_FLASH_MODES = ["off", "torch"];
 
 /** Close, flash, the photo/video toggle and the record button. A notice takes their place. */
-export default function TopBar({
+export default function CaptureHeader({
   notice,
   isVideoMode,
   isBusy,
@@ -39,7 +39,7 @@ export default function TopBar({
     <View style={styles.bar}>
       <IconButton icon="close" label={t("common.close")} onPress={onClose} />
       {notice ? (
-        <TopBarNotice notice={notice} onDismiss={onDismissNotice} />
+        <CaptureNotice notice={notice} onDismiss={onDismissNotice} />
       ) : (
         <>
           <IconButton

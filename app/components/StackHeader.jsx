@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
-import styles from "./ScreenHeader.styles";
+import styles from "./StackHeader.styles";
 
 /** The bar of a stack screen: back (or close) button, centered title, and `right` controls. */
-export default function ScreenHeader({ title, subtitle, right, onBack, isClose = false }) {
+export default function StackHeader({ title, subtitle, right, onBack, isClose = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

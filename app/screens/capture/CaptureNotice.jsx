@@ -3,10 +3,10 @@ import AppText from "../../components/AppText";
 import Icon from "../../components/Icon";
 import Touchable from "../../components/Touchable";
 import { colors, tones } from "../../theme";
-import styles from "./TopBarNotice.styles";
+import styles from "./CaptureNotice.styles";
 
 /** A tap runs the notice's action, if it has one, and dismisses it. */
-export default function TopBarNotice({ notice, onDismiss }) {
+export default function CaptureNotice({ notice, onDismiss }) {
   const { t } = useTranslation();
   const { color, surface, border } = tones[notice.tone];
 

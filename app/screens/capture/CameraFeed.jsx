@@ -16,7 +16,7 @@ const VIDEO_BITS_PER_SECOND = 4_000_000;
 const REMOUNT_DELAY_MS = 100;
 
 /** The CameraView of a camera `session`. Mount it keyed by the session's `mountKey`. */
-export default function CameraPreview({ session, flashMode, zoom, onBarcodeScanned }) {
+export default function CameraFeed({ session, flashMode, zoom, onBarcodeScanned }) {
   const { CameraView } = useServices().camera;
   const { mode, isMuted, mountKey } = useStore(session.store);
   const { setView, handleReady, handleMountError, handleUnmount } = session;
