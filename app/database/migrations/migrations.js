@@ -9,4 +9,3 @@ import m0000 from './0000_initial_schema.sql';
       m0000
     }
   }
-  // 1531833069e887623596f7d9811bc024
