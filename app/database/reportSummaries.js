@@ -45,7 +45,8 @@ export function listItemSummaries(database, reportId) {
       ...item,
       photoCount: countKind("photo"),
       videoCount: countKind("video"),
-      coverPhoto: listItemPhotos(database, item.id, { limit: 1 })[0],
+      coverPhoto:
+        itemCounts.length > 0 ? listItemPhotos(database, item.id, { limit: 1 })[0] : undefined,
       shotList: getShotListProgress(item.requiredDescriptions, takenDescriptions),
       defectCounts: defectCountsByItemId.get(item.id),
     };

@@ -1,7 +1,6 @@
 import { countShots, createShotKey } from "../domain/shotList";
 import { getItem, setRequiredDescriptions } from "./items";
-import { getItemShots } from "./itemShots";
-import { listItemSummaries } from "./reportSummaries";
+import { getItemShots, listItemsWithProgress } from "./itemShots";
 
 /** Returns each required description of an item as `{ description, photoCount }`. */
 export function listShots(database, itemId) {
@@ -11,8 +10,8 @@ export function listShots(database, itemId) {
 
 /** Returns `{ item, descriptions }` for each item of a report that lacks required descriptions. */
 export function listMissingShots(database, reportId) {
-  return listItemSummaries(database, reportId)
-    .map((item) => ({ item, descriptions: item.shotList.missingDescriptions }))
+  return listItemsWithProgress(database, reportId)
+    .map((item) => ({ item, descriptions: item.progress.missingDescriptions }))
     .filter(({ descriptions }) => descriptions.length > 0);
 }
 

@@ -1,4 +1,4 @@
-import { getReportFindings } from "../database/findings";
+import { getReportStatus } from "../database/findings";
 import { listReportPhotos } from "../database/photos";
 import { photos } from "../database/schema/reportTables";
 import { listMissingShots } from "../database/shotLists";
@@ -14,7 +14,7 @@ function countMissingCoordinates(database, reportId) {
 
 /** Returns what the inspector may want to fix before exporting, as `{ code, count? }` entries. */
 export function getExportWarnings(database, reportId, { stampGps }) {
-  const { result, confirmedAt } = getReportFindings(database, reportId);
+  const { result, confirmedAt } = getReportStatus(database, reportId);
   const missingShots = listMissingShots(database, reportId);
   const shotCount = sumBy(missingShots, ({ descriptions }) => descriptions.length);
   const coordinateCount = stampGps ? countMissingCoordinates(database, reportId) : 0;

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import AppText from "../../components/AppText";
-import Card from "../../components/Card";
 import Icon from "../../components/Icon";
 import ListRow from "../../components/ListRow";
 import Section from "../../components/Section";
@@ -11,6 +10,7 @@ import {
 } from "../../domain/measurements";
 import { colors } from "../../theme";
 import { joinDetails } from "../../utils/text";
+import CollapsedCard from "./CollapsedCard";
 
 function groupBySeries(outOfTolerance) {
   const groups = new Map();
@@ -49,31 +49,33 @@ export default function OpenPoints({ outOfTolerance, missingShots, onOpenItem })
     );
   }
 
+  function renderMissingShots({ item, descriptions }) {
+    return (
+      <ListRow
+        key={item.id}
+        left={<Icon name="camera-outline" color={colors.accent} />}
+        title={item.name}
+        subtitle={joinDetails(...descriptions)}
+        onPress={() => onOpenItem(item.id)}
+      />
+    );
+  }
+
   return (
     <>
       <Section title={t("result.outOfTolerance")}>
-        <Card>
-          {groupBySeries(outOfTolerance).map(renderSeries)}
-          {outOfTolerance.length === 0 && (
-            <ListRow left={checkIcon} title={t("result.noOutOfTolerance")} />
-          )}
-        </Card>
+        <CollapsedCard
+          rows={groupBySeries(outOfTolerance)}
+          renderRow={renderSeries}
+          emptyRow={<ListRow left={checkIcon} title={t("result.noOutOfTolerance")} />}
+        />
       </Section>
       <Section title={t("result.missingShots")}>
-        <Card>
-          {missingShots.map(({ item, descriptions }) => (
-            <ListRow
-              key={item.id}
-              left={<Icon name="camera-outline" color={colors.accent} />}
-              title={item.name}
-              subtitle={joinDetails(...descriptions)}
-              onPress={() => onOpenItem(item.id)}
-            />
-          ))}
-          {missingShots.length === 0 && (
-            <ListRow left={checkIcon} title={t("result.noMissingShots")} />
-          )}
-        </Card>
+        <CollapsedCard
+          rows={missingShots}
+          renderRow={renderMissingShots}
+          emptyRow={<ListRow left={checkIcon} title={t("result.noMissingShots")} />}
+        />
       </Section>
     </>
   );

@@ -37,6 +37,19 @@ it("shows a measurement's out-of-tolerance values in one row", async () => {
   expect(screen.getByText("13.3 kg (+0.8) · 13.4 kg (+0.9)")).toBeOnTheScreen();
 });
 
+it("reveals the missing shots beyond the tenth item on request", async () => {
+  const items = Array.from({ length: 11 }, (_, index) => ({
+    name: `Carton ${index + 1}`,
+    requiredDescriptions: ["Label"],
+  }));
+  await renderResult(await createInspection({ items }));
+  expect(screen.queryByText("Carton 11")).toBeNull();
+
+  await pressButton(/Show all 11/);
+
+  expect(screen.getByText("Carton 11")).toBeOnTheScreen();
+});
+
 it("offers no confirmation over a failed plan", async () => {
   const inspection = await createInspection({ sampling: SAMPLING, result: "pass" });
   addTallies(inspection.database, inspection.reportId, "major", 6);

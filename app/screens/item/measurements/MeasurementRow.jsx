@@ -12,6 +12,8 @@ import { colors } from "../../../theme";
 import styles from "./MeasurementRow.styles";
 import { getToleranceAppearance } from "./toleranceAppearance";
 
+const SAMPLE_SEPARATOR = "\u2003";
+
 /** One series: its specification, and its value or, for several samples, each of their values. */
 export default function MeasurementRow({ series, onPress }) {
   const { t, i18n } = useTranslation();
@@ -31,6 +33,18 @@ export default function MeasurementRow({ series, onPress }) {
     return isWithinTolerance === false
       ? `${text}\u00a0(${formatDeviation(deviation, language)})`
       : text;
+  }
+
+  /** Only a failure gets an element of its own, which keeps a long series one text layout. */
+  function renderSample(sample, index) {
+    const text =
+      formatSample(sample) + (index < measuredSamples.length - 1 ? SAMPLE_SEPARATOR : "");
+    if (sample.isWithinTolerance !== false) return text;
+    return (
+      <AppText key={sample.id} variant="secondary" color={colors.danger} isTabular>
+        {text}
+      </AppText>
+    );
   }
 
   function getSummary() {
@@ -70,18 +84,9 @@ export default function MeasurementRow({ series, onPress }) {
       }
     >
       {samples.length > 1 && measuredSamples.length > 0 && (
-        <View style={styles.samples}>
-          {measuredSamples.map((sample) => (
-            <AppText
-              key={sample.id}
-              variant="secondary"
-              color={sample.isWithinTolerance === false ? colors.danger : colors.text}
-              isTabular
-            >
-              {formatSample(sample)}
-            </AppText>
-          ))}
-        </View>
+        <AppText variant="secondary" isTabular style={styles.samples}>
+          {measuredSamples.map(renderSample)}
+        </AppText>
       )}
     </ListRow>
   );
