@@ -1,5 +1,6 @@
-// Exports the browser preview as a release build and serves it on the port in the first argument.
+// Exports the browser preview as a release build and serves it. Arguments: port [outputDirectory].
 const { execFileSync } = require("node:child_process");
+const path = require("node:path");
 
 const { copyPreviewAssets } = require("./copyPreviewAssets");
 
@@ -10,6 +11,8 @@ function runExpo(...commandArguments) {
   });
 }
 
+const [port, outputDirectory = path.resolve("dev/dist")] = process.argv.slice(2);
+
 copyPreviewAssets();
-runExpo("export", "--platform", "web", "--output-dir", "dist", "dev");
-runExpo("serve", "--port", process.argv[2], "dev/dist");
+runExpo("export", "--platform", "web", "--output-dir", outputDirectory, "dev");
+runExpo("serve", "--port", port, outputDirectory);
