@@ -1,5 +1,5 @@
 import { CHAIR_REPORT, SAMPLE_REPORTS } from "../../dev/seed/sampleReports";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 
 const LONG_NAME =
   "Ghế ăn gỗ sồi tự nhiên có tay vịn, đệm bọc vải màu xám nhạt, lô hàng xuất tháng 1";
@@ -32,6 +32,7 @@ test("the first report", async ({ openPhone }) => {
 test("a day's reports", async ({ openPhone }) => {
   const phone = await openPhone({ plan: "pro", reports: SAMPLE_REPORTS });
   const { t } = phone;
+  await expect(phone.page.getByTestId("report-card").last().locator("img")).toHaveCount(3);
   await phone.saveScreenshot("reports/list");
   await phone.openReport(CHAIR_REPORT.title);
   await phone.saveScreenshot("reports/report");
