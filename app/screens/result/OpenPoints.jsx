@@ -12,6 +12,10 @@ import { colors } from "../../theme";
 import { joinDetails } from "../../utils/text";
 import CollapsedCard from "./CollapsedCard";
 
+function preventLineBreaks(text) {
+  return text.replace(/ /g, "\u00a0");
+}
+
 function groupBySeries(outOfTolerance) {
   const groups = new Map();
   for (const { itemName, series, sample } of outOfTolerance) {
@@ -43,7 +47,7 @@ export default function OpenPoints({ outOfTolerance, missingShots, onOpenItem })
         onPress={() => onOpenItem(series.itemId)}
       >
         <AppText variant="control" color={colors.danger} isTabular>
-          {joinDetails(...valueTexts)}
+          {joinDetails(...valueTexts.map(preventLineBreaks))}
         </AppText>
       </ListRow>
     );
