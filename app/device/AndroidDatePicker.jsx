@@ -12,6 +12,10 @@ export default function AndroidDatePicker({ value, onSelect, onDismiss }) {
       value,
       onValueChange: (_event, date) => onSelect(date),
       onDismiss,
+      onError: (error) => {
+        console.warn("Opening the date dialog failed", error);
+        onDismiss();
+      },
     }),
   );
 

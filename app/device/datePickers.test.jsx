@@ -43,3 +43,14 @@ test("Android does not reopen the dialog when its parent renders", () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
+
+test("Android reports a dialog that failed to open as dismissed", () => {
+  const onDismiss = jest.fn();
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  render(<AndroidDatePicker value={VALUE} onDismiss={onDismiss} />);
+
+  DateTimePickerAndroid.open.mock.lastCall[0].onError(new Error("No activity"));
+  warn.mockRestore();
+
+  expect(onDismiss).toHaveBeenCalled();
+});

@@ -1,6 +1,7 @@
 import {
   Accuracy,
   getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from "expo-location";
@@ -14,7 +15,10 @@ export const location = {
   requestPermission: () => requestForegroundPermissionsAsync(),
 
   async watchPosition(listener) {
-    const subscription = await watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) =>
+    // By default Android asks for network location at every start, and refuses GPS after a "No".
+    const mayShowUserSettingsDialog = !(await hasServicesEnabledAsync());
+    const options = { ...WATCH_OPTIONS, mayShowUserSettingsDialog };
+    const subscription = await watchPositionAsync(options, ({ coords, timestamp }) =>
       listener({ latitude: coords.latitude, longitude: coords.longitude, timestamp }),
     );
     return () => subscription.remove();

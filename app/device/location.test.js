@@ -1,7 +1,11 @@
-import { watchPositionAsync } from "expo-location";
+import { hasServicesEnabledAsync, watchPositionAsync } from "expo-location";
 import { location } from "./location";
 
-jest.mock("expo-location", () => ({ Accuracy: { High: 4 }, watchPositionAsync: jest.fn() }));
+jest.mock("expo-location", () => ({
+  Accuracy: { High: 4 },
+  hasServicesEnabledAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
 
 test("passes on the coordinates and their time", async () => {
   const listener = jest.fn();
@@ -23,3 +27,17 @@ test("removes the subscription when stopped", async () => {
 
   expect(subscription.remove).toHaveBeenCalled();
 });
+
+test.each([
+  [true, false],
+  [false, true],
+])(
+  "with location services enabled %s, allows the settings dialog: %s",
+  async (isEnabled, expected) => {
+    hasServicesEnabledAsync.mockResolvedValue(isEnabled);
+
+    await location.watchPosition(jest.fn());
+
+    expect(watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(expected);
+  },
+);

@@ -13,6 +13,8 @@ import IosDatePicker from "./IosDatePicker";
 
 // .xls can be picked, so that the import can explain why it cannot be read.
 const DOCUMENT_TYPES = { pdf: [types.pdf], excel: [types.xlsx, types.xls] };
+// IN_PROGRESS rejects the second call of a double tap.
+const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
 /** A provider's URI is readable only briefly, and its file may not be downloaded yet. */
 async function copyToCache(uri) {
@@ -35,7 +37,9 @@ export const pickers = {
       orderedSelection: allowsMultiple,
       exif: true,
     });
-    return (assets ?? []).map(({ uri, exif }) => ({ uri, exif: exif ?? null }));
+    // For a file that is no image, Android returns the original's URI, which callers would remove.
+    const images = (assets ?? []).filter(({ type }) => type !== null);
+    return images.map(({ uri, exif }) => ({ uri, exif: exif ?? null }));
   },
 
   async takePhoto() {
@@ -49,7 +53,7 @@ export const pickers = {
       const uri = await copyToCache(document.uri);
       return { uri, name: document.name ?? "", size: fileSystem.getSize(uri) };
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      if (isErrorWithCode(error) && NO_SELECTION_CODES.includes(error.code)) return null;
       throw error;
     }
   },

@@ -28,6 +28,12 @@ test("returns each picked image with its EXIF", async () => {
   ]);
 });
 
+test("omits a file that Android did not copy because it is no image", async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "content://1", type: null }] });
+
+  expect(await pickers.pickImages({ allowsMultiple: true })).toEqual([]);
+});
+
 test("returns no images when the library is closed", async () => {
   launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
 
@@ -53,6 +59,12 @@ test("returns a local copy of a document, with its own name and the copy's size"
 
 test("returns no document when the picker is closed", async () => {
   pick.mockRejectedValue(Object.assign(new Error("Canceled"), { code: "OPERATION_CANCELED" }));
+
+  expect(await pickers.pickDocument({ kind: "excel" })).toBeNull();
+});
+
+test("returns no document to a second call while the picker is open", async () => {
+  pick.mockRejectedValue(Object.assign(new Error("Busy"), { code: "ASYNC_OP_IN_PROGRESS" }));
 
   expect(await pickers.pickDocument({ kind: "excel" })).toBeNull();
 });

@@ -15,7 +15,7 @@ test("returns ML Kit's result", async () => {
 });
 
 test("rejects a missing file before the native call", async () => {
-  await expect(textRecognizer.recognizeText("file:///gone.jpg")).rejects.toThrow("no file");
+  await expect(textRecognizer.recognizeText("file:///missing.jpg")).rejects.toThrow("no file");
 
   expect(TextRecognition.recognize).not.toHaveBeenCalled();
 });
