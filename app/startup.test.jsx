@@ -25,7 +25,7 @@ jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],
 }));
-jest.mock("@react-native-documents/picker", () => ({ types: {} }));
+jest.mock("@react-native-documents/picker", () => ({ errorCodes: {}, types: {} }));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("./api/accounts", () => ({ fetchUser: () => new Promise(() => {}) }));
 
