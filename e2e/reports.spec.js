@@ -1,11 +1,7 @@
 import { expect, test } from "./support/fixtures";
+import { getCenter } from "./support/gallery";
 
 const REPORT = { title: "Lot A", items: [{ name: "Carton" }, { name: "Chair" }] };
-
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 test("a deleted report returns with Undo", async ({ openPhone }) => {
   const phone = await openPhone({ reports: [REPORT] });

@@ -8,12 +8,12 @@ import {
   setPhotosDescription,
 } from "../database/photos";
 import { parseTypedPhotoName } from "../domain/photoNaming";
-import { TEXT_LIMITS } from "../domain/textLimits";
 import useAccountContext from "../hooks/useAccountContext";
 import useWrite from "../hooks/useWrite";
 import { showToast } from "../stores/showToast";
 import ActionSheet from "./ActionSheet";
 import DescriptionPickerSheet from "./DescriptionPickerSheet";
+import ItemNameSheet from "./ItemNameSheet";
 import ItemPickerSheet from "./ItemPickerSheet";
 import MarkDefectSheet from "./MarkDefectSheet";
 import PromptSheet from "./PromptSheet";
@@ -138,11 +138,9 @@ export default function PhotoFilingSheets({ reportId, request, onRequestChange, 
   }
   if (sheet === "newItem") {
     return (
-      <PromptSheet
+      <ItemNameSheet
         visible
         title={t("gallery.newItem")}
-        label={t("gallery.itemNameLabel")}
-        maxLength={TEXT_LIMITS.itemName}
         submitLabel={t("gallery.move")}
         onSubmit={(name) => applyMove(name, movePhotosToNewItem, { reportId, name })}
         onClose={close}

@@ -1,10 +1,11 @@
 import { View } from "react-native";
 import { colors } from "../theme";
+import { clamp } from "../utils/clamp";
 import styles from "./ProgressBar.styles";
 
 /** `progress` runs from 0 to 1. */
 export default function ProgressBar({ progress, label, color = colors.accent, style }) {
-  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessibilityRole="progressbar"

@@ -5,7 +5,7 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import styles from "./Stepper.styles";
 
-/** `label` names the counted thing for screen readers. */
+/** `label` names the quantity for screen readers. */
 export default function Stepper({
   label,
   value,

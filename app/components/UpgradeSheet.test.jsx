@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { insertReports } from "../../dev/seed/seedReports";
 import { createTestAccount } from "../../dev/testing/createTestAccount";
 import { renderScreen } from "../../dev/testing/renderScreen";
+import { pressButton } from "../../dev/testing/screenActions";
 import ApiError from "../api/ApiError";
 import { submitReceipt } from "../api/billing";
 import { deleteRow } from "../database/applyLocalChange";
@@ -25,8 +26,6 @@ function GatedActions() {
   );
 }
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const getIsPro = () => selectIsPro(useSessionStore.getState());
 
 async function openSheet(switchValues = {}) {

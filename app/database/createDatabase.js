@@ -1,3 +1,5 @@
+import { sumBy } from "../utils/sumBy";
+
 /**
  * @typedef {object} Database One account's data.
  * @property {object} orm The synchronous drizzle instance.
@@ -18,7 +20,7 @@ export function createDatabase({ orm, accountId, createId }) {
   let isInTransaction = false;
 
   function getChangeCount(tables) {
-    return tables.reduce((total, table) => total + (changeCounts.get(table) ?? 0), 0);
+    return sumBy(tables, (table) => changeCounts.get(table) ?? 0);
   }
 
   function notifySubscribers() {

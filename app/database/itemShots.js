@@ -1,5 +1,6 @@
 import { and, count, desc, eq, isNull } from "drizzle-orm";
 import { getShotListProgress } from "../domain/shotList";
+import { sumBy } from "../utils/sumBy";
 import { countPhotosByDescription, listItems } from "./items";
 import { photos } from "./schema/reportTables";
 
@@ -30,7 +31,7 @@ export function listItemsWithProgress(database, reportId) {
     const rows = countRows.filter((row) => row.itemId === item.id);
     return {
       ...item,
-      photoCount: rows.reduce((total, row) => total + row.rowCount, 0),
+      photoCount: sumBy(rows, (row) => row.rowCount),
       progress: getShotListProgress(
         item.requiredDescriptions,
         rows.map((row) => row.description),

@@ -82,7 +82,7 @@ export function countReportPhotos(database, reportId) {
   return { photoCount: countKind("photo"), videoCount: countKind("video") };
 }
 
-function getItem(database, itemId) {
+function getRequiredItem(database, itemId) {
   const item = getRow(database, "item", itemId);
   if (!item) throw new Error(`No item has id ${itemId}`);
   return item;
@@ -135,7 +135,10 @@ function resolveName(database, item, photo) {
 /** Returns the `{ name, sequenceNumber }` that the next photo of this description would get. */
 export function getNextPhotoName(database, { itemId, description }) {
   const sequenceNumber = getNextSequenceNumber(database, itemId, description);
-  const name = resolveName(database, getItem(database, itemId), { description, sequenceNumber });
+  const name = resolveName(database, getRequiredItem(database, itemId), {
+    description,
+    sequenceNumber,
+  });
   return { name, sequenceNumber };
 }
 
@@ -147,7 +150,7 @@ export function insertPhoto(database, { itemId, description, kind = "photo", ...
       authorId: database.accountId,
       ...fields,
       ...getNextPhotoName(database, { itemId, description: normalizedDescription }),
-      reportId: getItem(database, itemId).reportId,
+      reportId: getRequiredItem(database, itemId).reportId,
       itemId,
       kind,
       description: normalizedDescription,
@@ -159,7 +162,7 @@ export function insertPhoto(database, { itemId, description, kind = "photo", ...
 /** Writes `fields` and the name that follows from them. */
 function updateNamedPhoto(database, photo, fields) {
   const updatedPhoto = { ...photo, ...fields };
-  const name = resolveName(database, getItem(database, updatedPhoto.itemId), updatedPhoto);
+  const name = resolveName(database, getRequiredItem(database, updatedPhoto.itemId), updatedPhoto);
   return updateRow(database, "photo", photo.id, { ...fields, name });
 }
 
@@ -244,7 +247,7 @@ export function deletePhotos(database, ids) {
 /** Restores the photos under names that match their items and are unique. Returns their rows. */
 export function restorePhotos(database, ids) {
   return mapPhotos(database, ids, (photo) => {
-    const name = resolveName(database, getItem(database, photo.itemId), photo);
+    const name = resolveName(database, getRequiredItem(database, photo.itemId), photo);
     return restoreRow(database, "photo", photo.id, { name });
   });
 }

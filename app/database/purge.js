@@ -87,7 +87,7 @@ export function clearFilePaths(database, entity, id) {
   database.markChanged(table);
 }
 
-/** Removes the purged local reports with all their rows. Their files must be gone already. */
+/** Removes the purged local reports with all their rows. Their files must already be removed. */
 export function deletePurgedReports(database) {
   database.runTransaction(() => {
     const purgedReports = database.orm

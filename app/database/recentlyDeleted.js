@@ -1,4 +1,5 @@
 import { and, count, eq, isNotNull, isNull, ne, or, sql } from "drizzle-orm";
+import { sumBy } from "../utils/sumBy";
 import { defects, items, photos, reports } from "./schema/reportTables";
 import { syncScopes } from "./schema/syncTables";
 
@@ -93,9 +94,9 @@ export function listRecentlyDeleted(database) {
 
 /** Returns the length of `listRecentlyDeleted` without reading its rows. */
 export function countRecentlyDeleted(database) {
-  return [selectReports, selectItems, selectPhotos].reduce(
-    (total, selectRows) => total + selectRows(database, { rowCount: count() }).get().rowCount,
-    0,
+  return sumBy(
+    [selectReports, selectItems, selectPhotos],
+    (selectRows) => selectRows(database, { rowCount: count() }).get().rowCount,
   );
 }
 

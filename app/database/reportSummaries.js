@@ -1,4 +1,5 @@
 import { getShotListProgress } from "../domain/shotList";
+import { sumBy } from "../utils/sumBy";
 import { getDefectCountsByItem } from "./defects";
 import { getReportStatus } from "./findings";
 import { countPhotosByDescription, listItems } from "./items";
@@ -38,8 +39,7 @@ export function listItemSummaries(database, reportId) {
   const defectCountsByItemId = getDefectCountsByItem(database, reportId);
   return listItems(database, reportId).map((item) => {
     const itemCounts = descriptionCounts.filter((row) => row.itemId === item.id);
-    const countKind = (kind) =>
-      itemCounts.reduce((total, row) => total + (row.kind === kind ? row.rowCount : 0), 0);
+    const countKind = (kind) => sumBy(itemCounts, (row) => (row.kind === kind ? row.rowCount : 0));
     const takenDescriptions = itemCounts.map((row) => row.description);
     return {
       ...item,

@@ -1,4 +1,5 @@
 import tables from "../../assets/data/samplingTables.json";
+import { sumBy } from "../utils/sumBy";
 
 export const DEFECT_CLASSES = ["critical", "major", "minor"];
 export const INSPECTION_LEVELS = tables.levels;
@@ -97,5 +98,5 @@ export function formatAql(aql, language) {
 
 /** Returns the sum of `counts` over the defect classes. */
 export function sumCounts(counts) {
-  return DEFECT_CLASSES.reduce((sum, defectClass) => sum + counts[defectClass], 0);
+  return sumBy(DEFECT_CLASSES, (defectClass) => counts[defectClass]);
 }

@@ -8,7 +8,7 @@ const PRINTED_DIGITS =
   /^(?:(?:ean|upc|itf|gtin|sscc|barcode|mã vạch)(?:-?1[34]|-?[8a])?\b\W*?)?(?:\(0[01]\))?([\d "'|>]+)$/i;
 
 /** Returns whether the last of `digits` is their GS1 modulo 10 check digit. */
-export function hasValidCheckDigit(digits) {
+function hasValidCheckDigit(digits) {
   const weightedSum = [...digits]
     .reverse()
     .reduce((sum, digit, index) => sum + Number(digit) * (index % 2 === 0 ? 1 : 3), 0);

@@ -1,3 +1,5 @@
+import { clamp } from "../utils/clamp";
+
 /**
  * An edit is `{ width, height, rotation, crop, marks }`. The size and the marks are in pixels of
  * the upright source photo, so marks stay on what they point at through any crop or rotation.
@@ -5,10 +7,6 @@
  */
 
 const MIN_CROP_FRACTION = 0.08;
-
-export function clamp(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function getDistance([firstX, firstY], [secondX, secondY]) {
   return Math.hypot(secondX - firstX, secondY - firstY);

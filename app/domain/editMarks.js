@@ -4,7 +4,8 @@
  * A shape is `{ type: "draw" | "highlight" | "arrow" | "circle", color, strokeWidth, points }`.
  * A label is `{ type: "text", color, text, lines, widthEm, center, fontSize, rotation }`.
  */
-import { clamp, getDistance, getSourcePoint, rotateVector } from "./editGeometry";
+import { clamp } from "../utils/clamp";
+import { getDistance, getSourcePoint, rotateVector } from "./editGeometry";
 
 export const MAX_LABEL_LENGTH = 120;
 export const LABEL_LINE_HEIGHT_EM = 1.25;

@@ -1,3 +1,5 @@
+import { clamp } from "../utils/clamp";
+
 export const RETENTION_DAYS = 30;
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -10,5 +12,5 @@ export function getExpiryCutoff(now) {
 /** Returns the days, rounded up and at least 1, until a row deleted at `deletedAt` is purged. */
 export function getRemainingDays(deletedAt, now) {
   const remainingDays = Math.ceil((deletedAt - getExpiryCutoff(now)) / MILLISECONDS_PER_DAY);
-  return Math.min(Math.max(remainingDays, 1), RETENTION_DAYS);
+  return clamp(remainingDays, 1, RETENTION_DAYS);
 }

@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useState } from "react";
 import { requestMemberSync } from "../api/groups";
+import { ignoreNetworkError } from "../stores/sessionStore";
 import useApi from "./useApi";
 import useIsForeground from "./useIsForeground";
 import useIsOnline from "./useIsOnline";
@@ -32,7 +33,8 @@ export default function useGroupRefresh(groupId) {
         await new Promise((resolve) => setTimeout(resolve, MEMBER_RESPONSE_DELAY_MS));
         await engine.syncScope(groupId);
         setStatus("current");
-      } catch {
+      } catch (error) {
+        ignoreNetworkError(error);
         setStatus("failed");
       }
     }

@@ -40,8 +40,8 @@ async function restartApp() {
   account = { ...account, ...(await openAccount(account.accountId, account.services)) };
 }
 
-/** Starts a save that stops for good inside the move, after `partialMove` has run. */
-async function killDuringMove(partialMove, fields) {
+/** Starts a save that never resolves inside the move, after `partialMove` has run. */
+async function interruptDuringMove(partialMove, fields) {
   const capture = await createCapture(fields);
   await new Promise((resolve) => {
     const move = async (sourceUri, destinationUri) => {
@@ -69,7 +69,7 @@ describe("after the app is killed", () => {
     ],
     ["after the move", (source, destination) => account.fileSystem.move(source, destination)],
   ])("%s, the next start completes the photo", async (name, partialMove) => {
-    await killDuringMove(partialMove);
+    await interruptDuringMove(partialMove);
     await restartApp();
 
     expect(listNames()).toEqual(["Carton_Side view_01"]);
@@ -83,9 +83,9 @@ describe("after the app is killed", () => {
     expect(listNames()).toEqual(["Carton_Side view_01"]);
   });
 
-  test("a capture whose temporary file is gone leaves no row", async () => {
+  test("a capture whose temporary file is missing leaves no row", async () => {
     jest.spyOn(console, "warn").mockImplementation(() => {});
-    await killDuringMove((source) => account.fileSystem.remove(source));
+    await interruptDuringMove((source) => account.fileSystem.remove(source));
     await restartApp();
 
     expect(listNames()).toEqual([]);
@@ -94,7 +94,7 @@ describe("after the app is killed", () => {
 
   test("a capture that cannot be moved yet is completed by a later start", async () => {
     jest.spyOn(console, "warn").mockImplementation(() => {});
-    await killDuringMove(() => {});
+    await interruptDuringMove(() => {});
     account.switches.setState({ failingWritePattern: "originals/" });
     await restartApp();
     account.switches.setState({ failingWritePattern: null });

@@ -80,7 +80,7 @@ describe("the edited copy", () => {
   });
 
   test.each([0, 1, 2, 3])(
-    "has a mark on the same spot of the photo after a crop and %i quarter turns",
+    "has a mark at the same position in the photo after a crop and %i quarter turns",
     async (turnCount) => {
       let edit = addShape({ ...EDIT, crop: CROP }, "draw", [[220, 320]]);
       for (let turn = 0; turn < turnCount; turn += 1) edit = rotateEdit(edit);
@@ -110,7 +110,7 @@ describe("the edited copy", () => {
     expect(getColorName(50, 350)).toBe("red");
   });
 
-  test("has a mark in place on a photo stored sideways with an EXIF orientation", async () => {
+  test("has a mark at its position on a photo stored sideways with an EXIF orientation", async () => {
     const sideways = await sharp(await createSourceImage())
       .rotate(270)
       .toBuffer();

@@ -125,7 +125,7 @@ export function createSessionApi(baseUrl) {
 /** For background requests: being offline is normal, and the client itself handles a 401. */
 export function ignoreNetworkError(error) {
   if (error.code !== "network_error" && error.status !== 401) {
-    console.warn("A background account request failed", error);
+    console.warn("A background request failed", error);
   }
 }
 

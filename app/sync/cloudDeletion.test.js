@@ -104,7 +104,7 @@ describe("deleting the cloud copy", () => {
     expect(await newPhone.engine.findCloudOnlyData()).toBe("missingData");
   });
 
-  test("is known to lose a photo whose file is gone from the disk", async () => {
+  test("is known to lose a photo whose file is missing on disk", async () => {
     const { phone, photo } = await openPhoneWithPhoto();
     await backUp(phone);
     phone.fileSystem.remove(phone.mediaStorage.getUri(photo.originalPath));

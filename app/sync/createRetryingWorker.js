@@ -1,5 +1,5 @@
 /** The delay before each retry. The last one repeats. */
-export const RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
+const RETRY_DELAYS_MS = [5_000, 30_000, 300_000];
 
 /**
  * Runs `runPass({ isRetry })` on request, one pass at a time; requests during a pass lead to one

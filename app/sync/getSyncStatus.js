@@ -3,6 +3,7 @@ import { countChangeEventsByScope } from "../database/changeEvents";
 import { countPendingTransfers } from "../database/fileTransfers";
 import { listRejectedCreates } from "../database/syncFailures";
 import { isGroupActive } from "../database/syncScopes";
+import { sumBy } from "../utils/sumBy";
 import { canConnect, isPlanRequired, listScopesByPriority } from "./syncPolicy";
 
 /**
@@ -68,8 +69,8 @@ function getScopeState(context, scope, status) {
   return isSending ? "uploading" : "downloading";
 }
 
-function sumCounts(statuses, field) {
-  return statuses.reduce((total, status) => total + status[field], 0);
+function sumField(statuses, field) {
+  return sumBy(statuses, (status) => status[field]);
 }
 
 /** Backup covers the scopes that the account owns. Downloads are counted for every scope. */
@@ -79,14 +80,14 @@ function getBackupStatus(statuses) {
   const reportStatuses = ownStatuses.filter((status) => status.kind === "report");
   return {
     scopeCount: ownStatuses.length,
-    unsentPhotoCount: sumCounts(reportStatuses, "unsentFileCount"),
-    unsentChangeCount: sumCounts(ownStatuses, "unsentChangeCount"),
-    unsentFileCount: sumCounts(ownStatuses, "unsentFileCount"),
-    refusedFileCount: sumCounts(ownStatuses, "refusedFileCount"),
-    failedCount: sumCounts(ownStatuses, "failedCount"),
+    unsentPhotoCount: sumField(reportStatuses, "unsentFileCount"),
+    unsentChangeCount: sumField(ownStatuses, "unsentChangeCount"),
+    unsentFileCount: sumField(ownStatuses, "unsentFileCount"),
+    refusedFileCount: sumField(ownStatuses, "refusedFileCount"),
+    failedCount: sumField(ownStatuses, "failedCount"),
     failureCode: ownStatuses.find((status) => status.failureCode)?.failureCode ?? null,
     awaitedScopeCount: liveStatuses.filter((status) => status.isAwaitingRows).length,
-    missingFileCount: sumCounts(liveStatuses, "missingFileCount"),
+    missingFileCount: sumField(liveStatuses, "missingFileCount"),
     lastSyncedAt: Math.max(0, ...ownStatuses.map((status) => status.lastSyncedAt)),
   };
 }

@@ -7,7 +7,7 @@ import { getFileEntity, listScopeFileRows } from "../database/scopeRows";
 import { yieldToEventLoop } from "../utils/yieldToEventLoop";
 
 /**
- * Clears the path of each backed-up file of `scope` that is gone from the disk, so that it is
+ * Clears the path of each backed-up file of `scope` that is missing on disk, so that it is
  * downloaded. With `includesReduced` it does the same for each reduced download.
  */
 export function requeueDownloads(context, scope, { includesReduced }) {

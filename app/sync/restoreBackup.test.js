@@ -161,7 +161,7 @@ describe("restore", () => {
     expect(getFileMd5(newPhone, photo.originalPath)).toBe(getFileMd5(phone, photo.originalPath));
   });
 
-  test("replaces a file that is gone from the disk", async () => {
+  test("replaces a file that is missing on disk", async () => {
     const { phone, photo } = await openPhoneWithPhoto();
     const md5 = getFileMd5(phone, photo.originalPath);
     await backUp(phone);

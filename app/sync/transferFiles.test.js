@@ -91,7 +91,7 @@ test("a full server disk fails that upload alone", async () => {
   await waitForFailureCode(phone, photo, "server_storage_full");
 });
 
-test("a photo whose file is gone from the disk fails alone", async () => {
+test("a photo whose file is missing on disk fails alone", async () => {
   const { phone, photo, otherPhoto } = await openPhoneWithPhotos();
   phone.fileSystem.remove(phone.mediaStorage.getUri(photo.originalPath));
   phone.engine.backUpNow();
@@ -99,7 +99,7 @@ test("a photo whose file is gone from the disk fails alone", async () => {
   await waitForFailureCode(phone, photo, "file_missing");
 });
 
-test("an edited copy that is gone from the disk does not hold back its original", async () => {
+test("an edited copy that is missing on disk does not hold back its original", async () => {
   const { phone, photo } = await openPhoneWithPhotos();
   const { editedPath } = await savePhotoEdit(phone, photo, createEdit(photo));
   phone.fileSystem.remove(phone.mediaStorage.getUri(editedPath));

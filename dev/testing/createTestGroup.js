@@ -2,7 +2,7 @@ import { enrolScope } from "../../app/database/enrolment";
 import { insertReports } from "../seed/seedReports";
 import { createTestAccount } from "./createTestAccount";
 
-export const TEST_JOIN_CODE = "K7M29QXD4TPA";
+const TEST_JOIN_CODE = "K7M29QXD4TPA";
 
 const REPORT = { title: "Lot A", items: [{ name: "Carton", photos: [] }] };
 

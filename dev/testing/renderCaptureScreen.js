@@ -46,9 +46,11 @@ export async function renderCaptureScreen({
     });
     await act(() =>
       Promise.all(
-        listPhotos()
-          .filter((photo) => photo.kind === "photo")
-          .map(account.mediaStorage.prepareRenditions),
+        listPhotos().map((photo) =>
+          photo.kind === "video"
+            ? account.mediaStorage.ensureRendition(photo, "thumbnail")
+            : account.mediaStorage.prepareRenditions(photo),
+        ),
       ),
     );
     return listPhotos();

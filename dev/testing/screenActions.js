@@ -7,6 +7,12 @@ export async function pressButton(name) {
   });
 }
 
+/** Like `pressButton`, after waiting for the button to appear. */
+export async function findAndPressButton(name) {
+  await screen.findByRole("button", { name });
+  await pressButton(name);
+}
+
 /** Replaces the text of the input whose accessibility label is `label`. */
 export function fillInput(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -31,3 +31,10 @@ jest.mock("react-native-toast-message/lib/src/utils/animationConfig", () => ({
   ...jest.requireActual("react-native-toast-message/lib/src/utils/animationConfig"),
   resolveAnimationConfig: () => ({ type: "timing", duration: 0 }),
 }));
+
+// A list recomputes its render window on a timer, outside act(). Without layout it never changes.
+jest.mock("@react-native/virtualized-lists", () => {
+  const lists = jest.requireActual("@react-native/virtualized-lists");
+  lists.default.VirtualizedList.defaultProps = { updateCellsBatchingPeriod: 10 * 60 * 1000 };
+  return lists;
+});

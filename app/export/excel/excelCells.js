@@ -1,7 +1,7 @@
 import { documentColors } from "../../theme";
 
 const FONT_FAMILY = "Arial";
-export const BODY_FONT_SIZE = 10;
+const BODY_FONT_SIZE = 10;
 
 /** Excel's largest row height, in points. */
 const MAX_ROW_HEIGHT = 409;

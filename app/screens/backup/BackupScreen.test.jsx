@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { findAndPressButton } from "../../../dev/testing/screenActions";
 import { deleteBackup, fetchRestorableScopes } from "../../api/backup";
 import SyncController from "../../components/SyncController";
 import { getAccountSettings } from "../../database/accountSettings";
@@ -17,12 +18,6 @@ jest.mock("../../api/backup");
 
 const PHOTOS = [{ description: "Side view" }, { description: "Label" }];
 const REPORT = { title: "Lot A", items: [{ name: "Carton", photos: PHOTOS }] };
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  // The handler's promise is not awaited: it can be waiting for a dialog.
-  await act(async () => void fireEvent.press(button));
-}
 
 function ScreenWithEngine() {
   return (
@@ -55,16 +50,16 @@ test("counts the reports that are not backed up", async () => {
 
 test("enrols nothing for a free account", async () => {
   const { database } = await renderBackup({ plan: "free" });
-  await pressButton("Back up now");
+  await findAndPressButton("Back up now");
   expect(getBackupState(database)).toBeNull();
   expect(screen.queryByText("Back up your work?")).toBeNull();
 });
 
 test("says that the first backup stays current, and queues the photos offline", async () => {
   await renderBackup();
-  await pressButton("Back up now");
+  await findAndPressButton("Back up now");
   expect(await screen.findByText(/stays current and includes new reports/)).toBeTruthy();
-  await pressButton("Back up");
+  await findAndPressButton("Back up");
   expect(await screen.findByText("0 of 2 photos · 2 queued")).toBeTruthy();
 });
 
@@ -97,15 +92,15 @@ test("names the limit that refused a file", async () => {
 
 test("stores the chosen quality", async () => {
   const { database } = await renderBackup();
-  await pressButton(/Photo quality/);
-  await pressButton(/Medium, 1280 px/);
+  await findAndPressButton(/Photo quality/);
+  await findAndPressButton(/Medium, 1280 px/);
   expect(getAccountSettings(database).cloudQuality).toBe("medium");
 });
 
 test("says when there is no backup to restore", async () => {
   fetchRestorableScopes.mockResolvedValue([]);
   await renderBackup();
-  await pressButton(/Restore/);
+  await findAndPressButton(/Restore/);
   expect(await screen.findByText("This account has no backup yet.")).toBeTruthy();
 });
 
@@ -113,9 +108,9 @@ test("warns before deleting a cloud copy that this phone has not restored", asyn
   fetchRestorableScopes.mockResolvedValue([{ id: "report-2", role: "owner", group: null }]);
   deleteBackup.mockResolvedValue(["report-2"]);
   const { database } = await renderBackup({ prepare: startBackup });
-  await pressButton(/Delete cloud copy/);
+  await findAndPressButton(/Delete cloud copy/);
   expect(await screen.findByText("Some of your work is only in the cloud")).toBeTruthy();
-  await pressButton("Cancel");
+  await findAndPressButton("Cancel");
   expect(deleteBackup).not.toHaveBeenCalled();
   expect(listSyncScopes(database)).toHaveLength(2);
 });
@@ -131,7 +126,7 @@ test("warns before deleting a cloud copy whose photos are larger than this phone
     ]);
   }
   await renderBackup({ prepare });
-  await pressButton(/Delete cloud copy/);
+  await findAndPressButton(/Delete cloud copy/);
   expect(await screen.findByText("The full-size photos are only in the cloud")).toBeTruthy();
-  await pressButton("Cancel");
+  await findAndPressButton("Cancel");
 });

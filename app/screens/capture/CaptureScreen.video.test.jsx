@@ -87,9 +87,10 @@ test("leaving the app stops the recording and saves it before the camera unmount
   const { fileSystem, waitForPhotos } = await renderCaptureScreen();
   const { move } = fileSystem;
   const cameraCounts = [];
-  fileSystem.move = (...parameters) => {
-    cameraCounts.push(screen.queryAllByTestId("camera").length);
-    return move(...parameters);
+  fileSystem.move = (sourceUri, destinationUri) => {
+    const isVideo = destinationUri.endsWith(".mp4");
+    if (isVideo) cameraCounts.push(screen.queryAllByTestId("camera").length);
+    return move(sourceUri, destinationUri);
   };
   await startRecording("Record video");
   await setAppState("background");

@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import CardList from "../../components/CardList";
 import Icon from "../../components/Icon";
+import ItemNameSheet from "../../components/ItemNameSheet";
 import ListRow from "../../components/ListRow";
-import PromptSheet from "../../components/PromptSheet";
 import Sheet from "../../components/Sheet";
 import { createItem } from "../../database/items";
 import { listItemsWithProgress } from "../../database/itemShots";
 import { items as itemsTable, photos } from "../../database/schema/reportTables";
-import { TEXT_LIMITS } from "../../domain/textLimits";
 import useLiveQuery from "../../hooks/useLiveQuery";
 import useWrite from "../../hooks/useWrite";
 import { colors } from "../../theme";
@@ -35,13 +34,10 @@ export default function ItemSheet({ reportId, activeItemId, onSelect, onClose })
 
   if (isAdding) {
     return (
-      <PromptSheet
+      <ItemNameSheet
         visible
         title={t("capture.items.add")}
-        label={t("capture.items.name")}
-        placeholder={t("capture.items.namePlaceholder")}
         submitLabel={t("common.add")}
-        maxLength={TEXT_LIMITS.itemName}
         onSubmit={addItem}
         onClose={onClose}
       />

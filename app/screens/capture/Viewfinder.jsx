@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { DEFECT_CLASS_TONES } from "../../components/DefectClassBadge";
 import EmptyState from "../../components/EmptyState";
 import { spacing, tones } from "../../theme";
+import { clamp } from "../../utils/clamp";
 import CameraFeed from "./CameraFeed";
 import styles from "./Viewfinder.styles";
 import ViewfinderControls from "./ViewfinderControls";
@@ -37,7 +38,7 @@ export default function Viewfinder({
     .withTestId("viewfinder-pinch")
     .runOnJS(true)
     .onChange(({ scaleChange }) =>
-      setZoom((current) => Math.min(1, Math.max(0, current + Math.log2(scaleChange) * ZOOM_STEP))),
+      setZoom((current) => clamp(current + Math.log2(scaleChange) * ZOOM_STEP, 0, 1)),
     );
 
   return (

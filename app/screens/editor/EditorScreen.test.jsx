@@ -1,15 +1,15 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
 import { fireDrag } from "../../../dev/testing/fireDrag";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { getRow } from "../../database/applyLocalChange";
 import EditorScreen from "./EditorScreen";
 
 const IMAGE_WAIT = { timeout: 60_000 };
 
 const getButton = (name) => screen.getByRole("button", { name });
-const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
 
 async function renderEditor(switches = {}) {
   const account = await createTestAccount();

@@ -2,13 +2,7 @@
  * What a drag does with each tool. A drag is `{ edit, update(point) }`: the edit so far, and the
  * function that returns the edit for the finger's next point, in pixels of the rotated photo.
  */
-import {
-  clamp,
-  dragCrop,
-  findCropHandle,
-  getDistance,
-  getSourcePoint,
-} from "../../domain/editGeometry";
+import { dragCrop, findCropHandle, getDistance, getSourcePoint } from "../../domain/editGeometry";
 import {
   addMark,
   createShape,
@@ -21,6 +15,7 @@ import {
   replaceMark,
   resizeLabel,
 } from "../../domain/editMarks";
+import { clamp } from "../../utils/clamp";
 
 // Distances on the screen, in points.
 const HANDLE_REACH = 24;

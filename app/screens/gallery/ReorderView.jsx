@@ -13,7 +13,7 @@ import ReorderList from "./ReorderList";
 import styles from "./ReorderView.styles";
 
 /** The most photos that are reordered in a grid. A larger item gets a virtualized list. */
-export const MAX_GRID_PHOTO_COUNT = 90;
+const MAX_GRID_PHOTO_COUNT = 90;
 
 /** Reorders one item's photos. Each move is saved at once, and a tap offers moves without a drag. */
 export default function ReorderView({ item, photos, onDone }) {

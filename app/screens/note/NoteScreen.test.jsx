@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { findAndPressButton } from "../../../dev/testing/screenActions";
 import { listAttachments } from "../../database/attachments";
 import { getNote } from "../../database/notes";
 import { TEXT_LIMITS } from "../../domain/textLimits";
@@ -8,17 +9,11 @@ import NoteScreen from "./NoteScreen";
 const NOTE_ID = "note-1";
 
 const renderNote = () => renderScreen(NoteScreen, { params: { noteId: NOTE_ID } });
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  // The handler's promise is not awaited: it can be waiting for a dialog.
-  await act(async () => void fireEvent.press(button));
-}
-
 const typeBody = (text) => fireEvent.changeText(screen.getByLabelText("Note text"), text);
 
 async function attachDocument({ switches }, content) {
   switches.setState({ pickedDocument: { name: "Spec 4/5.pdf", base64: btoa(content) } });
-  await pressButton("PDF");
+  await findAndPressButton("PDF");
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -38,7 +33,7 @@ test("saves at once when the screen closes", async () => {
 
 test("creates no note if nothing was entered", async () => {
   const { database } = await renderNote();
-  await pressButton("Back");
+  await findAndPressButton("Back");
   expect(getNote(database, NOTE_ID)).toBeUndefined();
 });
 
@@ -52,30 +47,30 @@ test("stays open with the text when saving fails, and saves on Retry", async () 
   fireEvent.press(screen.getByRole("button", { name: "Back" }));
   expect(getCurrentRoute().name).toBe("Subject");
 
-  await pressButton("Retry");
+  await findAndPressButton("Retry");
   expect(getNote(database, NOTE_ID).body).toBe("Ask for Ms Lan");
 });
 
 test("asks before leaving with a title that is too long to save", async () => {
   await renderNote();
   fireEvent.changeText(screen.getByLabelText("Title"), "a".repeat(TEXT_LIMITS.noteTitle + 1));
-  await pressButton("Back");
+  await findAndPressButton("Back");
   expect(await screen.findByText("Discard what you typed?")).toBeTruthy();
 });
 
 test("brings a deleted note back on Undo", async () => {
   const { database } = await renderNote();
   typeBody("Ask for Ms Lan");
-  await pressButton("Delete note");
+  await findAndPressButton("Delete note");
   expect(getNote(database, NOTE_ID).deletedAt).not.toBeNull();
-  await pressButton("Undo");
+  await findAndPressButton("Undo");
   expect(getNote(database, NOTE_ID).deletedAt).toBeNull();
 });
 
 test("copies library photos into the account's storage", async () => {
   const { database, mediaStorage, switches } = await renderNote();
   switches.setState({ pickedImages: ["mug-front", "mug-chip"] });
-  await pressButton("Library");
+  await findAndPressButton("Library");
   await screen.findByText("Photos · 2");
   const photos = listAttachments(database, NOTE_ID);
   // Lets the thumbnails finish, so that they update no state after the test.
@@ -87,15 +82,15 @@ test("says when a photo cannot be stored", async () => {
   const { switches } = await renderNote();
   jest.spyOn(console, "warn").mockImplementation(() => {});
   switches.setState({ failingWritePattern: "originals/" });
-  await pressButton("Library");
+  await findAndPressButton("Library");
   expect(await screen.findByText(/The file could not be added/)).toBeTruthy();
 });
 
 test("offers Open settings when the camera is denied", async () => {
   const { switches } = await renderNote();
   switches.setState({ cameraPermission: "blocked" });
-  await pressButton("Camera");
-  await pressButton("Open settings");
+  await findAndPressButton("Camera");
+  await findAndPressButton("Open settings");
   await waitFor(() => expect(switches.calls).toContainEqual({ name: "openSettings" }));
 });
 

@@ -38,7 +38,7 @@ export default function useReportDeletion(report) {
     });
   }
 
-  /** Removes a former member's copy from this phone for good. */
+  /** Removes a former member's copy from this phone permanently. */
   async function discardReadOnlyCopy() {
     const count = scopeStatus?.unsentFileCount ?? 0;
     const isConfirmed = await showConfirmDialog({

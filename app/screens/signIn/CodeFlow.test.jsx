@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { confirmReset, confirmSignUp, requestSignUpCode } from "../../api/accounts";
 import ApiError from "../../api/ApiError";
 import { useSessionStore } from "../../stores/sessionStore";
@@ -10,9 +11,6 @@ jest.mock("../../api/accounts");
 
 const EMAIL = "qc@example.com";
 const PASSWORD = "a long password";
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function requestCode(Screen, passwordLabel) {
   const { services } = await renderScreen(Screen, { params: { email: EMAIL } });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderScreen } from "../../../dev/testing/renderScreen";
+import { pressButton } from "../../../dev/testing/screenActions";
 import { createSession, takeOverSession } from "../../api/accounts";
 import ApiError from "../../api/ApiError";
 import { useSessionStore } from "../../stores/sessionStore";
@@ -8,9 +9,6 @@ import SignInScreen from "./SignInScreen";
 jest.mock("../../api/accounts");
 
 const SIGN_IN = { token: "token", user: { id: "user-1", email: "qc@example.com" } };
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function submitCredentials(email = "qc@example.com", password = "password") {
   fireEvent.changeText(screen.getByLabelText("E-mail"), email);

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "../../components/EmptyState";
 import { getCurrentPath } from "../../media/createMediaStorage";
 
-/** Takes the place of a file that has not been downloaded yet, or that is gone from the disk. */
+/** Takes the place of a file that has not been downloaded yet, or that is missing on disk. */
 export default function MissingFileNotice({ photo }) {
   const { t } = useTranslation();
   const isExpected = !getCurrentPath(photo);

@@ -4,8 +4,9 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { durations } from "../../theme";
+import { clamp } from "../../utils/clamp";
 import styles from "./PhotoPager.styles";
-import { clamp, getSwipeTargetIndex } from "./viewerGeometry";
+import { getSwipeTargetIndex } from "./viewerGeometry";
 import ViewerPage from "./ViewerPage";
 
 const TIMING = { duration: durations.transitionMs };

@@ -80,7 +80,7 @@ test("an open sheet never applies to the photo that replaced a deleted one", asy
   expect(getPhoto(account.database, photos[1].id).name).toBe("Carton_Label_02");
 });
 
-test("says so when the requested photo is gone", async () => {
+test("says so when the requested photo does not exist", async () => {
   await renderViewer({ index: -1 });
   expect(screen.getByText("This photo is no longer here")).toBeOnTheScreen();
 });
@@ -126,8 +126,8 @@ test("a photo whose file has not arrived shows a placeholder and cannot be share
   expect(getButton("Share")).toBeDisabled();
 });
 
-test("a file that is gone from the disk is reported as missing", async () => {
-  await renderViewer({ photoFields: [{ ...LABEL, originalPath: "originals/gone.jpg" }] });
+test("a file that was removed from disk is reported as missing", async () => {
+  await renderViewer({ photoFields: [{ ...LABEL, originalPath: "originals/missing.jpg" }] });
   expect(screen.getByText("The file is missing")).toBeOnTheScreen();
 });
 

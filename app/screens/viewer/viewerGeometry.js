@@ -1,13 +1,10 @@
+import { clamp } from "../../utils/clamp";
+
 export const MAX_SCALE = 6;
 export const DOUBLE_TAP_SCALE = 2.5;
 
 /** Seconds of the release velocity that count toward a swipe, so that a flick turns the page. */
 const VELOCITY_PROJECTION_SECONDS = 0.25;
-
-export function clamp(value, minimum, maximum) {
-  "worklet";
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns the largest size with `aspectRatio` (width over height) that fits in `bounds`. */
 export function getFittedSize(aspectRatio, bounds) {

@@ -20,7 +20,7 @@ const LOGO_SVG = `<svg width="240" height="240"><rect width="240" height="240" f
 /** Text that a careless writer would execute, mangle or make invalid XML of. */
 export const HOSTILE_TEXT = "=SUM(A1) <b>& 😀 a\u0001b\ufffe _x0041_";
 
-export function createSignatureStrokes(phase = 0) {
+function createSignatureStrokes(phase = 0) {
   const createPoint = (_, index) => [
     40 + index * 4 + 26 * Math.cos(index / 2.6),
     105 + (65 - index * 0.45) * Math.sin(index / 2.6 + phase),
@@ -32,7 +32,7 @@ function createSpecification(label, unit, specifiedValue, tolerance) {
   return { label, unit, specifiedValue, lowerTolerance: tolerance, upperTolerance: tolerance };
 }
 
-export async function addCompanyProfile(fixture, companyName) {
+async function addCompanyProfile(fixture, companyName) {
   const sourceUri = `${fixture.fileSystem.cacheDirectoryUri}logo.jpg`;
   const logoBytes = await sharp(Buffer.from(LOGO_SVG)).jpeg().toBuffer();
   await fixture.fileSystem.writeBytes(sourceUri, logoBytes);

@@ -28,7 +28,7 @@ def authenticate_token(token: str) -> Session:
 
 
 def require_session(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
-    """Refuse requests without an active session. Place it directly under the route decorator."""
+    """Refuse requests without an active session. Apply it directly under the route decorator."""
 
     @wraps(view)
     def authenticated_view(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:

@@ -11,11 +11,12 @@ import useAccountContext from "../../../hooks/useAccountContext";
 import useFindingsGuard from "../../../hooks/useFindingsGuard";
 import useLiveQuery from "../../../hooks/useLiveQuery";
 import useWrite from "../../../hooks/useWrite";
+import { clamp } from "../../../utils/clamp";
 
 function addToQuantity(database, defectId, difference) {
   const quantity = getDefect(database, defectId).quantity + difference;
   updateDefect(database, defectId, {
-    quantity: Math.min(Math.max(quantity, 1), MAX_DEFECT_QUANTITY),
+    quantity: clamp(quantity, 1, MAX_DEFECT_QUANTITY),
   });
 }
 

@@ -10,6 +10,7 @@ import useAccountContext from "../../../hooks/useAccountContext";
 import useAccountPreference from "../../../hooks/useAccountPreference";
 import useDescriptionSources from "../../../hooks/useDescriptionSources";
 import useLiveQuery from "../../../hooks/useLiveQuery";
+import { sumBy } from "../../../utils/sumBy";
 
 const NO_DESCRIPTIONS = [];
 
@@ -110,7 +111,7 @@ export default function useShotSelection({
     ),
     progress,
     lastPhoto,
-    photoCount: descriptionCounts.reduce((total, row) => total + row.photoCount, 0),
+    photoCount: sumBy(descriptionCounts, (row) => row.photoCount),
     language,
     isAutoAdvanceOn,
     setIsAutoAdvanceOn,
