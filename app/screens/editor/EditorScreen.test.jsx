@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { insertReports } from "../../../dev/seed/seedReports";
 import { createTestAccount } from "../../../dev/testing/createTestAccount";
 import { fireDrag } from "../../../dev/testing/fireDrag";
@@ -47,7 +47,8 @@ test("saves a rotation and goes back", async () => {
   const { getPhoto, getCurrentRoute } = await openEditor();
 
   await pressButton("Rotate");
-  await pressButton("Save");
+  // Awaiting the handler's promise keeps the navigation that follows the save inside act().
+  await act(async () => fireEvent.press(getButton("Save")));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe("Previous"), IMAGE_WAIT);
   expect(getPhoto()).toMatchObject({ editedWidth: 900, editedHeight: 1200 });
