@@ -6,7 +6,13 @@ import styles from "./TabHeader.styles";
 export default function TabHeader({ title, right }) {
   return (
     <View style={styles.header}>
-      <AppText variant="title" accessibilityRole="header" style={styles.title}>
+      <AppText
+        variant="title"
+        accessibilityRole="header"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </AppText>
       {right}
