@@ -39,6 +39,7 @@ test("settings and results", async ({ openPhone }) => {
   await page.getByLabel(t("exporting.company.name")).fill("Delta Inspection Co.");
   await phone.tap(t("exporting.company.chooseLogo"));
   await phone.getButton(t("exporting.company.removeLogo")).waitFor();
+  await page.locator("img[alt=logo]").waitFor();
   await phone.saveScreenshot("export/company");
 });
 
