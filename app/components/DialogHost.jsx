@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import useBackHandler from "../hooks/useBackHandler";
 import { cancelDialog, useDialogStore } from "../stores/dialogStore";
-import { hideToast } from "../stores/showToast";
 import AppText from "./AppText";
 import Button from "./Button";
 import styles from "./DialogHost.styles";
@@ -17,10 +16,6 @@ export default function DialogHost() {
   useBackHandler(dialog !== null, cancelDialog);
   // A session can end under an open dialog, whose action must not outlive its account.
   useEffect(() => cancelDialog, []);
-  // An earlier toast would cover the dialog's buttons.
-  useEffect(() => {
-    if (dialog) hideToast();
-  }, [dialog]);
 
   if (!dialog) return null;
   const { title, message, confirmLabel, cancelLabel = t("common.cancel"), isDestructive } = dialog;

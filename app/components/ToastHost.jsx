@@ -2,7 +2,8 @@ import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { tones } from "../theme";
+import { useDialogStore } from "../stores/dialogStore";
+import { spacing, tones } from "../theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
@@ -16,7 +17,11 @@ const KEYBOARD_OFFSET = 80;
 
 const ICONS = { success: "checkmark-circle", danger: "alert-circle" };
 
-function renderNotice({ isVisible, text1, props: { tone, actionLabel, onAction }, hide }) {
+/** Moves a toast to the screen's bottom edge, where it leaves a dialog's buttons free. */
+const BELOW_DIALOG_STYLE = { transform: [{ translateY: BOTTOM_OFFSET - spacing.md }] };
+
+function Notice({ isVisible, text1, props: { tone, actionLabel, onAction }, hide }) {
+  const isDialogOpen = useDialogStore((state) => state.dialog !== null);
   if (!isVisible) return null;
 
   function runAction() {
@@ -25,7 +30,7 @@ function renderNotice({ isVisible, text1, props: { tone, actionLabel, onAction }
   }
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isDialogOpen && BELOW_DIALOG_STYLE]}>
       {ICONS[tone] ? <Icon name={ICONS[tone]} size={18} color={tones[tone].color} /> : null}
       <AppText
         accessibilityRole="alert"
@@ -40,7 +45,7 @@ function renderNotice({ isVisible, text1, props: { tone, actionLabel, onAction }
   );
 }
 
-const TOAST_CONFIG = { notice: renderNotice };
+const TOAST_CONFIG = { notice: (toastProps) => <Notice {...toastProps} /> };
 
 /** Shows the notice that `showToast` requested. */
 export default function ToastHost() {
